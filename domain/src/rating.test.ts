@@ -1,0 +1,69 @@
+import fc from "fast-check";
+import { describe, expect, test } from "vitest";
+import { DAY_MS, MINUTE_MS } from "./cityTime";
+import { AGENDA_STATES } from "./member";
+import { commentProblem, isStars, ratingGate, summariseRatings } from "./rating";
+
+const now = Date.parse("2027-03-21T03:00:00Z");
+const entry = (state, fromNow) => ({ state, plannedAt: new Date(now + fromNow).toISOString() });
+
+describe("the rating gate", () => {
+  test("refuses without an entry", () => {
+    expect(ratingGate([], now)).toEqual({ allowed: false, reason: "no_visit" });
+  });
+
+  test("refuses a minute early, naming the next entry, and allows a minute late", () => {
+    const soon = entry("planned", MINUTE_MS);
+    const entries = [entry("planned", DAY_MS), soon];
+    expect(ratingGate(entries, now)).toEqual({ allowed: false, reason: "not_yet", entry: soon });
+    expect(ratingGate(entries, now + 2 * MINUTE_MS)).toEqual({ allowed: true, visit: soon });
+  });
+
+  test("allows after “I went” on a future entry", () => {
+    expect(ratingGate([entry("visited", DAY_MS)], now).allowed).toBe(true);
+  });
+
+  test("names the latest visit", () => {
+    const latest = entry("planned", -MINUTE_MS);
+    expect(ratingGate([latest, entry("visited", -DAY_MS)], now).visit).toBe(latest);
+  });
+
+  test("never opens through a cancelled entry", () => {
+    expect(ratingGate([entry("cancelled", -DAY_MS)], now)).toEqual({
+      allowed: false,
+      reason: "cancelled",
+    });
+  });
+
+  test("ignores cancelled entries, and stays open once open", () => {
+    const entries = fc.array(
+      fc
+        .tuple(fc.constantFrom(...AGENDA_STATES), fc.integer({ min: -DAY_MS, max: DAY_MS }))
+        .map(([state, fromNow]) => entry(state, fromNow)),
+      { maxLength: 4 },
+    );
+    fc.assert(
+      fc.property(entries, fc.nat(DAY_MS), (all, later) => {
+        const { allowed } = ratingGate(all, now);
+        const standing = all.filter(({ state }) => state !== "cancelled");
+        expect(ratingGate(standing, now).allowed).toBe(allowed);
+        if (allowed) expect(ratingGate(all, now + later).allowed).toBe(true);
+      }),
+      { seed: 45 },
+    );
+  });
+});
+
+test("stars are whole, from 1 to 5", () => {
+  expect([0, 1, 4.5, 5, 6].map(isStars)).toEqual([false, true, false, true, false]);
+});
+
+test("a comment holds 300 characters", () => {
+  expect(commentProblem("😍".repeat(300))).toBeUndefined();
+  expect(commentProblem("a".repeat(301))).toBe("too_long");
+});
+
+test("a spread gives count and average", () => {
+  expect(summariseRatings([1, 0, 0, 1, 2])).toMatchObject({ ratingAvg: 3.75, ratingCount: 4 });
+  expect(summariseRatings([0, 0, 0, 0, 0])).toMatchObject({ ratingAvg: 0, ratingCount: 0 });
+});
