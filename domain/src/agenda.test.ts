@@ -15,12 +15,12 @@ test("a planned entry becomes visited six hours on, and a cancelled one never do
 describe("not in the past", () => {
   test("allows a minute's grace", () => {
     expect(plannedAtProblem(at, at + MINUTE_MS)).toBeUndefined();
-    expect(plannedAtProblem(at, at + MINUTE_MS + 1)).toBe("in_the_past");
+    expect(plannedAtProblem(at, at + MINUTE_MS + 1)).toBe("in_past");
   });
 
   test("applies only when the time changes", () => {
     expect(plannedAtProblem(at, at + DAY_MS, at)).toBeUndefined();
-    expect(plannedAtProblem(at, at + DAY_MS, at + HOUR_MS)).toBe("in_the_past");
+    expect(plannedAtProblem(at, at + DAY_MS, at + HOUR_MS)).toBe("in_past");
   });
 });
 

@@ -3,7 +3,6 @@ import type { AgendaEntry, AgendaState } from "./member";
 import { textProblem } from "./text";
 
 export const MAX_NOTE_LENGTH = 200;
-export const MAX_AGENDA_ENTRIES = 5_000;
 export const VISITED_AFTER_MS = 6 * HOUR_MS;
 const PAST_GRACE_MS = MINUTE_MS;
 
@@ -24,4 +23,4 @@ export const noteProblem = (note: string) => textProblem(note, MAX_NOTE_LENGTH);
  * and only when it differs from `previous`, the time that the entry already had.
  */
 export const plannedAtProblem = (plannedAt: number, changedAt: number, previous?: number) =>
-  plannedAt !== previous && plannedAt < changedAt - PAST_GRACE_MS ? "in_the_past" : undefined;
+  plannedAt !== previous && plannedAt < changedAt - PAST_GRACE_MS ? "in_past" : undefined;

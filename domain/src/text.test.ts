@@ -10,7 +10,7 @@ describe("text limits", () => {
   });
 
   test.each(["a\0b", "half \ud83d", "\ude0d"])("%j cannot be stored", (text) => {
-    expect(textProblem(text, 300)).toBe("invalid_character");
+    expect(textProblem(text, 300)).toBe("bad_character");
   });
 
   test("any text passes at its own length and fails one below", () => {

@@ -1,9 +1,9 @@
 /** Rules for what people type, the same on phone and server. */
+import { CODE_DIGITS } from "./memberApi";
 
-export type TextProblem = "too_long" | "invalid_character";
+export type TextProblem = "too_long" | "bad_character";
 
 export const MAX_EMAIL_LENGTH = 254;
-export const EMAIL_CODE_LENGTH = 6;
 
 /** Counts code points, so that an emoji is one character. */
 export const textLength = (text: string) => Array.from(text).length;
@@ -17,7 +17,7 @@ const isStorable = (character: string) => {
 export function textProblem(text: string, limit: number): TextProblem | undefined {
   const characters = Array.from(text);
   if (characters.length > limit) return "too_long";
-  return characters.every(isStorable) ? undefined : "invalid_character";
+  return characters.every(isStorable) ? undefined : "bad_character";
 }
 
 // No comma, quote, bracket or space: mailers read those as a list or a display name.
@@ -33,5 +33,5 @@ export function normaliseEmail(text: string): string | undefined {
 /** The digits of a typed or pasted code, such as `004 217`; `undefined` unless there are six. */
 export function normaliseEmailCode(text: string): string | undefined {
   const digits = text.replace(/\D/g, "");
-  return digits.length === EMAIL_CODE_LENGTH ? digits : undefined;
+  return digits.length === CODE_DIGITS ? digits : undefined;
 }
