@@ -1,0 +1,10 @@
+import type { Routes } from "./api";
+
+/** Under /api/v1, with nothing in the way: no cookies, no rate limit, their own caching. */
+export const PUBLIC_ROUTES: Routes[] = [];
+
+/** Under /api/v1, with cookies parsed, answers compressed and never stored. */
+export const PRIVATE_ROUTES: Routes[] = [];
+
+/** At the root. */
+export const SITE_ROUTES: Routes[] = [];
