@@ -1,0 +1,23 @@
+import "../global.css";
+import "@/i18n";
+import { Stack } from "expo-router";
+import { EntryGuard } from "@/components/onboarding/EntryGuard";
+import { AppProviders } from "@/components/shell/AppProviders";
+import { CatalogueKeeper } from "@/components/shell/CatalogueKeeper";
+import { useStartUp } from "@/hooks/useStartUp";
+
+export { CrashScreen as ErrorBoundary } from "@/components/shell/CrashScreen";
+
+export default function RootLayout() {
+  if (!useStartUp()) return null;
+  return (
+    <AppProviders>
+      <CatalogueKeeper />
+      <EntryGuard>
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="(drawer)" />
+        </Stack>
+      </EntryGuard>
+    </AppProviders>
+  );
+}

@@ -1,0 +1,34 @@
+import { openSettings } from "expo-linking";
+import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
+import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { locate } from "@/lib/location/locator";
+import type { PositionProblem } from "@/store/positionStore";
+
+type Props = { problem: PositionProblem; onBrowse: () => void };
+
+/** Nearest now has nothing to show without a position: say why, and how to get one. */
+export function PositionHelp({ problem, onBrowse }: Props) {
+  const { t } = useTranslation();
+  // A page cannot open the browser's settings, so it says where they are.
+  const isWeb = Platform.OS === "web";
+  const offersSettings = !isWeb && problem !== "timedOut";
+  return (
+    <EmptyState
+      icon="navigate-outline"
+      title={t(`position.${problem}.title`)}
+      message={t(`position.${problem}.${isWeb ? "webHint" : "hint"}`)}
+    >
+      {offersSettings && (
+        <Button label={t("position.openSettings")} onPress={() => void openSettings()} />
+      )}
+      <Button
+        kind={offersSettings ? "secondary" : "primary"}
+        label={t(problem === "denied" ? "position.allow" : "position.tryAgain")}
+        onPress={() => void locate({ ask: true })}
+      />
+      <Button kind="quiet" label={t("position.browse")} onPress={onBrowse} />
+    </EmptyState>
+  );
+}

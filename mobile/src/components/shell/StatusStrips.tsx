@@ -1,0 +1,10 @@
+import { OfflineStrip } from "./OfflineStrip";
+
+/** What every screen says under its header. */
+export function StatusStrips() {
+  return (
+    <>
+      <OfflineStrip />
+    </>
+  );
+}

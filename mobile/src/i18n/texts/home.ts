@@ -1,0 +1,36 @@
+import { defineTexts } from "../defineTexts";
+
+export const home = defineTexts({
+  en: {
+    nearest: "Nearest now",
+    closestOpen: "Closest open venue: {{distance}}",
+    nearestHint: "Open venues around you",
+    question: "What do you feel like?",
+    selected: "{{chosen}}/{{max}} selected",
+    tooMany: "You can combine up to {{max}} desires",
+    dropped: "We removed a desire that can't be used",
+    kinds: { mood: "Mood", zone: "Zone", attraction: "In the room" },
+    anyZone: "any you pick",
+    moreRooms_one: "{{count}} more room",
+    moreRooms_other: "{{count}} more rooms",
+    search: "Search",
+    searchRooms_one: "Search · {{count}} room",
+    searchRooms_other: "Search · {{count}} rooms",
+  },
+  es: {
+    nearest: "Lo más cerca ahora",
+    closestOpen: "Lugar abierto más cercano: {{distance}}",
+    nearestHint: "Lugares abiertos a tu alrededor",
+    question: "¿Qué se te antoja?",
+    selected: "{{chosen}}/{{max}} elegidos",
+    tooMany: "Puedes combinar hasta {{max}} deseos",
+    dropped: "Quitamos un deseo que no se puede usar",
+    kinds: { mood: "Ocasión", zone: "Zona", attraction: "En la habitación" },
+    anyZone: "cualquiera que elijas",
+    moreRooms_one: "{{count}} habitación más",
+    moreRooms_other: "{{count}} habitaciones más",
+    search: "Buscar",
+    searchRooms_one: "Buscar · {{count}} habitación",
+    searchRooms_other: "Buscar · {{count}} habitaciones",
+  },
+});
