@@ -68,7 +68,8 @@ export type RoomRow = Pick<EditorRoom, "id" | "name" | "active"> & {
   venueName: string;
   zone: Zone;
   stayHours: number[];
-  coverId?: string;
+  /** The address of the first photo, small. */
+  cover?: string;
   /** Set when an active room's prices run out within the warning period. */
   unpricedFrom?: CityDate;
 };

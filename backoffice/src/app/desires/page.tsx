@@ -1,0 +1,3 @@
+"use client";
+
+export { DesiresScreen as default } from "@/components/desires/DesiresScreen";

@@ -1,0 +1,3 @@
+"use client";
+
+export { FilesScreen as default } from "@/components/files/FilesScreen";

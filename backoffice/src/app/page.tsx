@@ -1,0 +1,3 @@
+"use client";
+
+export { RoomListScreen as default } from "@/components/rooms/RoomListScreen";

@@ -1,0 +1,3 @@
+"use client";
+
+export { RoomScreen as default } from "@/components/rooms/RoomScreen";

@@ -1,0 +1,3 @@
+"use client";
+
+export { PricesScreen as default } from "@/components/prices/PricesScreen";

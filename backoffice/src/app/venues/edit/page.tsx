@@ -1,0 +1,3 @@
+"use client";
+
+export { VenueScreen as default } from "@/components/venues/VenueScreen";

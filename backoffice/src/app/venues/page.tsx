@@ -1,0 +1,3 @@
+"use client";
+
+export { VenueListScreen as default } from "@/components/venues/VenueListScreen";
