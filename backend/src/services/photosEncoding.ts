@@ -2,21 +2,23 @@ import { createHash } from "node:crypto";
 import { PHOTO_WIDTHS, type PhotoSize } from "@lhf/domain/photos";
 import sharp, { type Metadata } from "sharp";
 import { rgbaToThumbHash } from "thumbhash";
+import { AppError } from "../errors";
 
 export const MAX_PHOTO_BYTES = 20 * 1024 * 1024;
 export const MAX_PHOTO_PIXELS = 50_000_000;
 
 const REFUSALS = {
-  photo_too_large: "The photo is larger than 20 MB.",
-  photo_too_many_pixels: "The photo has more than 50 megapixels.",
-  photo_heic: "HEIC photos cannot be read. Save the photo as JPEG first.",
-  photo_not_an_image: "The file is not a JPEG, PNG, WebP, AVIF, GIF or TIFF image.",
-  photo_damaged: "The photo is damaged or incomplete.",
-};
+  photo_too_large: [413, "The photo is larger than 20 MB."],
+  photo_too_many_pixels: [413, "The photo has more than 50 megapixels."],
+  photo_heic: [415, "HEIC photos cannot be read. Save the photo as JPEG first."],
+  photo_not_an_image: [415, "The file is not a JPEG, PNG, WebP, AVIF, GIF or TIFF image."],
+  photo_damaged: [400, "The photo is damaged or incomplete."],
+} as const;
 
-export class PhotoRefusal extends Error {
-  constructor(readonly code: keyof typeof REFUSALS) {
-    super(REFUSALS[code]);
+export class PhotoRefusal extends AppError {
+  constructor(override readonly code: keyof typeof REFUSALS) {
+    const [status, message] = REFUSALS[code];
+    super(status, code, message);
   }
 }
 
@@ -25,7 +27,7 @@ export type EncodedPhoto = StoredPhoto & { sizes: Record<PhotoSize, Buffer> };
 
 const RASTER_FORMATS = ["jpeg", "png", "webp", "heif", "gif", "tiff"];
 const HEIC_BRAND = /^ftyp(hei[cxms]|hev[cxms])/;
-const WEBP = { quality: 82, effort: 2, smartSubsample: true };
+const WEBP = { quality: 82, effort: 2 };
 
 async function inspect(bytes: Buffer): Promise<Metadata> {
   if (bytes.length > MAX_PHOTO_BYTES) throw new PhotoRefusal("photo_too_large");
