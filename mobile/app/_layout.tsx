@@ -1,6 +1,7 @@
 import "../global.css";
 import "@/i18n";
 import { Stack } from "expo-router";
+import { MemberKeeper } from "@/components/member/MemberKeeper";
 import { EntryGuard } from "@/components/onboarding/EntryGuard";
 import { AppProviders } from "@/components/shell/AppProviders";
 import { CatalogueKeeper } from "@/components/shell/CatalogueKeeper";
@@ -13,6 +14,7 @@ export default function RootLayout() {
   return (
     <AppProviders>
       <CatalogueKeeper />
+      <MemberKeeper />
       <EntryGuard>
         <Stack screenOptions={{ headerShown: false }}>
           <Stack.Screen name="(drawer)" />

@@ -1,16 +1,30 @@
+import { account } from "./texts/account";
+import { agenda } from "./texts/agenda";
 import { catalogue } from "./texts/catalogue";
 import { common } from "./texts/common";
+import { favourites } from "./texts/favourites";
 import { home } from "./texts/home";
+import { member } from "./texts/member";
 import { onboarding } from "./texts/onboarding";
 import { position } from "./texts/position";
+import { privacy } from "./texts/privacy";
 import { results } from "./texts/results";
+import { settings } from "./texts/settings";
+import { sync } from "./texts/sync";
 
 /** A text's key starts with its bundle's name: `home.question`. */
 export const bundles = {
+  account,
+  agenda,
   catalogue,
   common,
+  favourites,
   home,
+  member,
   onboarding,
   position,
+  privacy,
   results,
+  settings,
+  sync,
 };

@@ -1,4 +1,5 @@
 import { restoreSavedQueries } from "@/api/savedQuery";
+import { restoreMember } from "@/lib/member/lifecycle";
 import { useDeviceStore } from "@/store/deviceStore";
 import { usePositionStore } from "@/store/positionStore";
 import { usePreferencesStore } from "@/store/preferencesStore";
@@ -10,4 +11,5 @@ export const restoreDevice = () =>
     usePreferencesStore.persist.rehydrate(),
     usePositionStore.persist.rehydrate(),
     restoreSavedQueries(),
+    restoreMember(),
   ]);

@@ -1,3 +1,4 @@
+import { QueueStrip } from "@/components/member/QueueStrip";
 import { OfflineStrip } from "./OfflineStrip";
 
 /** What every screen says under its header. */
@@ -5,6 +6,7 @@ export function StatusStrips() {
   return (
     <>
       <OfflineStrip />
+      <QueueStrip />
     </>
   );
 }
