@@ -7,6 +7,8 @@ import { AppError } from "./errors";
 import { PRIVATE_ROUTES, PUBLIC_ROUTES, SITE_ROUTES } from "./routes";
 import type { Api, Routes } from "./routes/api";
 import { sendError } from "./routes/errorHandler";
+import { describeApi } from "./routes/openApi";
+import { securityHeaders } from "./security/headers";
 
 const API = { prefix: "/api/v1" };
 const JSON_BODY_LIMIT = 64 * 1024;
@@ -26,7 +28,9 @@ export async function buildApp(context: Context, before?: Routes): Promise<Api> 
   app.setNotFoundHandler(() => {
     throw new AppError(404, "not_found", "There is nothing at this address.");
   });
+  await securityHeaders(app, context);
   await before?.(app, context);
+  await describeApi(app);
 
   const mount = (parent: Api, list: Routes[]) => {
     for (const routes of list) parent.register(async (scope: Api) => routes(scope, context));

@@ -6,7 +6,7 @@ import type { Config } from "./config/config";
 export type Log = FastifyBaseLogger;
 
 /** Messages quote SQL parameters, addresses and user input, so only kind and place are kept. */
-function describeError(error: unknown): object {
+export function describeError(error: unknown): object {
   if (!(error instanceof Error)) return { type: typeof error };
   const afterMessage = error.stack?.split(error.message || "\n").at(-1) ?? "";
   return {

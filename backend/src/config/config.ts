@@ -1,6 +1,7 @@
 import { resolve } from "node:path";
 import { z } from "zod";
 import { OperatorError } from "../errors";
+import { BACK_OFFICE_DIR, WEB_APP_DIR } from "../paths";
 
 const LOOPBACK_NAMES = ["localhost", "127.0.0.1", "[::1]"];
 const PORT_RULE = "must be a whole number from 0 to 65535";
@@ -40,6 +41,8 @@ const settings = z.object({
     .transform((list) => list.split(/\s*,\s*/))
     .pipe(z.array(proxyAddress))
     .default(["loopback"]),
+  WEB_APP_DIR: z.string().default(WEB_APP_DIR),
+  BACK_OFFICE_DIR: z.string().default(BACK_OFFICE_DIR),
   LOG_LEVEL: z
     .enum(["silent", "error", "warn", "info"], "must be silent, error, warn or info")
     .default("warn"),
@@ -70,6 +73,8 @@ export function readConfig(environment: Record<string, string | undefined>) {
     smtpUrl: env.SMTP_URL,
     basemapFile: env.BASEMAP_FILE && resolve(env.BASEMAP_FILE),
     trustedProxies: env.TRUSTED_PROXIES,
+    webAppDir: resolve(env.WEB_APP_DIR),
+    backOfficeDir: resolve(env.BACK_OFFICE_DIR),
     logLevel: env.LOG_LEVEL,
   };
 }

@@ -13,10 +13,10 @@ import { createDatabaseIn } from "./postgresCluster";
 
 export type TestApp = Awaited<ReturnType<typeof createTestApp>>;
 
-type Options = { env?: Record<string, string>; log?: Log; before?: Routes };
+type Options = { env?: Record<string, string>; log?: Log; clock?: FakeClock; before?: Routes };
 
 /** The real app on an empty database, a temporary DATA_DIR and a fake clock. */
-export async function createTestApp({ env, log, before }: Options = {}) {
+export async function createTestApp({ env, log, clock = new FakeClock(), before }: Options = {}) {
   const cluster = process.env.TEST_CLUSTER_URL;
   const dataDir = await mkdtemp(join(tmpdir(), "lhf-data-"));
   const config = readConfig({
@@ -25,7 +25,6 @@ export async function createTestApp({ env, log, before }: Options = {}) {
     ...env,
   });
   const connection = await (config.databaseUrl ? openDatabase(config) : openMemoryDatabase());
-  const clock = new FakeClock();
   const context = await createContext(config, connection, { clock, log });
   const app = await buildApp(context, before);
 

@@ -7,6 +7,8 @@ import { loadSnapshot, type Snapshot } from "./snapshot";
 export class Catalogue {
   /** Goes up whenever an answer built from `current` may have become stale. */
   revision = 0;
+  /** Whether the last refresh reached the database. */
+  following = true;
   private running: Promise<unknown> = Promise.resolve();
   private waiting?: Promise<void>;
 
@@ -31,7 +33,10 @@ export class Catalogue {
       this.waiting = undefined;
       return this.catchUp();
     });
-    this.running = next.catch(() => {});
+    this.running = next.then(
+      () => (this.following = true),
+      () => (this.following = false),
+    );
     return (this.waiting = next);
   }
 

@@ -1,0 +1,67 @@
+import type { AddressInfo } from "node:net";
+import { buildApp } from "../app";
+import type { Config } from "../config/config";
+import { createContext, type Context } from "../context";
+import { openDatabase } from "../db/open";
+import { OperatorError } from "../errors";
+import { JOBS } from "../jobs";
+import { startJobs } from "../jobs/scheduler";
+import type { Api } from "../routes/api";
+import type { Terminal } from "./command";
+import { acceptCommands, forgetServer } from "./handOver";
+
+/** How long requests and jobs under way may take to finish at shutdown. */
+const GRACE_MS = 10_000;
+
+async function listen(app: Api, { host, port }: Config) {
+  await app.listen({ host, port }).catch((error: NodeJS.ErrnoException) => {
+    throw new OperatorError(
+      error.code === "EADDRINUSE"
+        ? `Port ${port} is in use. Stop what uses it, or set PORT.`
+        : `Cannot listen on ${host} port ${port} (${error.code}). Check HOST and PORT.`,
+    );
+  });
+  const shownHost = ["0.0.0.0", "::"].includes(host) ? "localhost" : host.replace(/.*:.*/, "[$&]");
+  return `http://${shownHost}:${(app.server.address() as AddressInfo).port}`;
+}
+
+async function prepareCatalogue(context: Context, _wantsDemo: boolean, _terminal: Terminal) {
+  const { config, catalogue } = context;
+  if (config.production && catalogue.current.demo) {
+    throw new OperatorError(
+      "This database holds the demo, whose venues are invented. Import a real catalogue with --replace-demo, or use another database.",
+    );
+  }
+}
+
+/** Serves until SIGINT or SIGTERM. */
+export async function serve(config: Config, wantsDemo: boolean, terminal: Terminal) {
+  if (config.production && !config.smtpUrl) {
+    throw new OperatorError("PUBLIC_URL needs SMTP_URL, or nobody could get a sign-in code.");
+  }
+  const connection = await openDatabase(config);
+  const toClose: (() => PromiseLike<unknown>)[] = [connection.close];
+  try {
+    if (connection.embedded) await forgetServer(config.dataDir);
+    const context = await createContext(config, connection);
+    await prepareCatalogue(context, wantsDemo, terminal);
+    toClose.push(startJobs(JOBS, context));
+    if (connection.embedded) toClose.push(await acceptCommands(context));
+
+    const app = await buildApp(context);
+    toClose.push(() => app.close());
+    const address = await listen(app, config);
+    // Later signals are ignored: npm passes on a Ctrl-C that the terminal has already sent.
+    const stopped = new Promise((stop) => process.on("SIGINT", stop).on("SIGTERM", stop));
+    terminal.print(`Love Hotel Finder is at ${address}`);
+    terminal.print(`Back office: ${address}/editor   API: ${address}/api/docs`);
+
+    await stopped;
+    setTimeout(() => {
+      terminal.report("Stopped without waiting any longer for work under way.");
+      process.exit(1);
+    }, GRACE_MS).unref();
+  } finally {
+    for (const close of toClose.reverse()) await close();
+  }
+}
