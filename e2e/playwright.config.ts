@@ -19,7 +19,7 @@ export default defineConfig({
     launchOptions: {
       executablePath: findChromium(),
       // A request to another host fails the test, and never leaves the machine.
-      args: ["--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost"],
+      args: ["--disable-quic", "--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost"],
     },
   },
 });

@@ -4,6 +4,7 @@ import { fileURLToPath } from "node:url";
 const fromBackend = (path: string) => fileURLToPath(new URL(`../${path}`, import.meta.url));
 
 export const MIGRATIONS_DIR = fromBackend("migrations");
+export const BUILT_CLI = fromBackend("dist/cli.js");
 export const WEB_APP_DIR = fromBackend("../mobile/dist");
 export const BACK_OFFICE_DIR = fromBackend("../backoffice/out");
 export const CACHE_DIR = fromBackend("../node_modules/.cache/love-hotel-finder");

@@ -1,3 +1,4 @@
+#!/usr/bin/env node
 import { resolve } from "node:path";
 import { readConfig } from "../config/config";
 import { createContext } from "../context";

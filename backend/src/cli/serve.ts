@@ -25,12 +25,17 @@ async function listen(app: Api, { host, port }: Config) {
   return `http://${shownHost}:${(app.server.address() as AddressInfo).port}`;
 }
 
-async function prepareCatalogue(context: Context, _wantsDemo: boolean, _terminal: Terminal) {
-  const { config, catalogue } = context;
+async function prepareCatalogue(context: Context, wantsDemo: boolean, terminal: Terminal) {
+  const { config, catalogue, embedded } = context;
   if (config.production && catalogue.current.demo) {
     throw new OperatorError(
       "This database holds the demo, whose venues are invented. Import a real catalogue with --replace-demo, or use another database.",
     );
+  }
+  const isBrandNew = catalogue.current.version === 0;
+  if (wantsDemo && isBrandNew && embedded && !config.production) {
+    terminal.report("Filling the new database with the demo and drawing its pictures…");
+    await (await import("../demo/seed")).seedDemo(context);
   }
 }
 

@@ -48,14 +48,13 @@ const settings = z.object({
     .default("warn"),
 });
 
+export const SETTING_NAMES = Object.keys(settings.shape);
+
 export type Config = ReturnType<typeof readConfig>;
 
 /** Checks the settings. An empty one counts as absent. */
 export function readConfig(environment: Record<string, string | undefined>) {
-  const given = Object.keys(settings.shape).map((name) => [
-    name,
-    environment[name]?.trim() || undefined,
-  ]);
+  const given = SETTING_NAMES.map((name) => [name, environment[name]?.trim() || undefined]);
   const { data: env, error } = settings.safeParse(Object.fromEntries(given));
   if (error) {
     const problems = error.issues.map((issue) => `${String(issue.path[0])} ${issue.message}.`);

@@ -15,6 +15,13 @@ const onEmbedded = (statement: string, everyMs: number): Job => ({
 export const JOBS: Job[] = [
   followCatalogue,
   holdPricesAhead,
+  {
+    name: "price the demo's coming days",
+    everyMs: HOUR_MS,
+    firstAfterMs: 1_000,
+    run: async (context) =>
+      context.catalogue.current.demo && (await import("../demo/seed")).topUpDemoPrices(context),
+  },
   onEmbedded("checkpoint", 5 * MINUTE_MS),
   onEmbedded("vacuum analyze", HOUR_MS),
 ];
