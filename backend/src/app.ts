@@ -8,6 +8,7 @@ import { PRIVATE_ROUTES, PUBLIC_ROUTES, SITE_ROUTES } from "./routes";
 import type { Api, Routes } from "./routes/api";
 import { sendError } from "./routes/errorHandler";
 import { describeApi } from "./routes/openApi";
+import { guardRoutes } from "./security/guard";
 import { securityHeaders } from "./security/headers";
 
 const API = { prefix: "/api/v1" };
@@ -19,6 +20,8 @@ export async function buildApp(context: Context, before?: Routes): Promise<Api> 
     loggerInstance: context.log,
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: JSON_BODY_LIMIT,
+    // A passkey's id can be this long.
+    routerOptions: { maxParamLength: 1400 },
     trustProxy: context.config.trustedProxies,
     frameworkErrors: sendError,
   }).withTypeProvider();
@@ -42,6 +45,7 @@ export async function buildApp(context: Context, before?: Routes): Promise<Api> 
     scope.addHook("onRequest", async (_request, reply) => {
       reply.header("cache-control", "no-store");
     });
+    await guardRoutes(scope, context);
     mount(scope, PRIVATE_ROUTES);
   }, API);
   mount(app, SITE_ROUTES);

@@ -1,6 +1,7 @@
 import { resolve } from "node:path";
 import { z } from "zod";
 import { OperatorError } from "../errors";
+import { signInConfig, signInSettings } from "./signInSettings";
 import { BACK_OFFICE_DIR, WEB_APP_DIR } from "../paths";
 
 const LOOPBACK_NAMES = ["localhost", "127.0.0.1", "[::1]"];
@@ -24,6 +25,7 @@ const proxyAddress = z.union(
 );
 
 const settings = z.object({
+  ...signInSettings.shape,
   PORT: z
     .string()
     .regex(/^\d+$/, PORT_RULE)
@@ -62,6 +64,7 @@ export function readConfig(environment: Record<string, string | undefined>) {
   }
   const production = env.PUBLIC_URL !== undefined;
   return {
+    ...signInConfig(env),
     production,
     port: env.PORT,
     host: env.HOST ?? (production ? "0.0.0.0" : "localhost"),

@@ -1,13 +1,15 @@
 import type { Routes } from "./api";
+import { appLinkRoutes } from "./appLinks";
 import { catalogueRoutes } from "./catalogue";
 import { healthRoutes } from "./health";
+import { MEMBER_ROUTES } from "./member";
 import { backOfficeRoutes, photoRoutes, webAppRoutes } from "./site";
 
 /** Under /api/v1, with nothing in the way: no cookies, no rate limit, their own caching. */
 export const PUBLIC_ROUTES: Routes[] = [healthRoutes, catalogueRoutes];
 
-/** Under /api/v1, with cookies parsed, answers compressed and never stored. */
-export const PRIVATE_ROUTES: Routes[] = [];
+/** Under /api/v1, for members (under /editor, for editors), compressed and never stored. */
+export const PRIVATE_ROUTES: Routes[] = [...MEMBER_ROUTES];
 
 /** At the root. */
-export const SITE_ROUTES: Routes[] = [photoRoutes, backOfficeRoutes, webAppRoutes];
+export const SITE_ROUTES: Routes[] = [appLinkRoutes, photoRoutes, backOfficeRoutes, webAppRoutes];
