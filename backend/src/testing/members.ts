@@ -11,6 +11,9 @@ import { accountAnswer } from "../services/member/account";
 type Backend = { app: Api; context: Context };
 type Headers = Record<string, string>;
 
+/** Settings for a server that is sent far more from one address than any network would send. */
+export const UNLIMITED_RATES = { SIGN_IN_RATE_LIMIT: "1000000", WRITE_RATE_LIMIT: "1000000" };
+
 export const codeIn = (mail: string) => /\r?\n\r?\n[^]*?\b(\d{6})\b/.exec(mail)?.[1];
 
 /** The code in the outbox's latest mail to this address. */
