@@ -23,6 +23,7 @@ export async function buildApp(context: Context, before?: Routes): Promise<Api> 
     // A passkey's id can be this long.
     routerOptions: { maxParamLength: 1400 },
     trustProxy: context.config.trustedProxies,
+    return503OnClosing: false,
     frameworkErrors: sendError,
   }).withTypeProvider();
   app.setValidatorCompiler(validatorCompiler);

@@ -43,6 +43,8 @@ const addServe: AddCommand = (program) =>
     .action(async ({ demo = false }: { demo?: boolean }) => {
       const { serve } = await import("./serve");
       await serve(readConfig(process.env), demo, terminal);
+      // A browser's spare connection to localhost's second address would keep the process alive.
+      process.exit();
     });
 
 process.exitCode = await runCommandLine(args, terminal, perform, [addServe]);

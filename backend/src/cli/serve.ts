@@ -10,8 +10,20 @@ import type { Api } from "../routes/api";
 import type { Terminal } from "./command";
 import { acceptCommands, forgetServer } from "./handOver";
 
-/** How long requests and jobs under way may take to finish at shutdown. */
-const GRACE_MS = 10_000;
+/** How long requests may take to finish at shutdown, and how long everything may. */
+const REQUEST_GRACE_MS = 5_000;
+const GRACE_MS = 15_000;
+
+/** Node closes only the connections that are idle at first, and would wait for the others. */
+async function drain(app: Api) {
+  const deadline = Date.now() + REQUEST_GRACE_MS;
+  const sweep = setInterval(() => {
+    if (Date.now() < deadline) app.server.closeIdleConnections();
+    else app.server.closeAllConnections();
+  }, 50);
+  await app.close();
+  clearInterval(sweep);
+}
 
 async function listen(app: Api, { host, port }: Config) {
   await app.listen({ host, port }).catch((error: NodeJS.ErrnoException) => {
@@ -54,7 +66,7 @@ export async function serve(config: Config, wantsDemo: boolean, terminal: Termin
     if (connection.embedded) toClose.push(await acceptCommands(context));
 
     const app = await buildApp(context);
-    toClose.push(() => app.close());
+    toClose.push(() => drain(app));
     const address = await listen(app, config);
     // Later signals are ignored: npm passes on a Ctrl-C that the terminal has already sent.
     const stopped = new Promise((stop) => process.on("SIGINT", stop).on("SIGTERM", stop));

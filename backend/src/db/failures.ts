@@ -4,7 +4,8 @@ import { DrizzleQueryError } from "drizzle-orm";
 const PASSING_STATES = /^(08|40|53|57|25006)/;
 const NETWORK_CODES = /^(ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN)/;
 /** node-postgres gives these no code. */
-const DRIVER_MESSAGES = /^(Connection terminated|timeout exceeded when|Client has encountered a)/;
+const DRIVER_MESSAGES =
+  /^(Connection terminated|timeout exceeded when|Query read timeout|Client has encountered a)/;
 
 const driverError = (error: unknown) =>
   (error instanceof DrizzleQueryError ? error.cause : error) as Partial<NodeJS.ErrnoException>;

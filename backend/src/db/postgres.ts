@@ -4,10 +4,13 @@ import pg from "pg";
 import { OperatorError } from "../errors";
 import { MIGRATIONS_DIR } from "../paths";
 import { DRIZZLE_OPTIONS, type Connection, type Database } from "./database";
+import { isPassingFailure } from "./failures";
 import { ensureInstalled } from "./installation";
 
 const MIGRATION_LOCK = 0x4c4846;
 const CONNECT_TIMEOUT_MS = 8_000;
+/** Ends the wait on a host that has vanished without closing its connections. */
+const QUERY_TIMEOUT_MS = 60_000;
 
 // A broken connection also fails the query that was using it, which is where it is handled.
 const ignore = () => {};
@@ -36,7 +39,7 @@ export async function openPostgres(connectionString: string): Promise<Connection
   };
   await migrateInTurn(settings);
 
-  const pool = new pg.Pool(settings)
+  const pool = new pg.Pool({ ...settings, query_timeout: QUERY_TIMEOUT_MS })
     .on("error", ignore)
     .on("connect", (client) => client.on("error", ignore));
   const db: Database = drizzle(pool, DRIZZLE_OPTIONS);
@@ -45,9 +48,12 @@ export async function openPostgres(connectionString: string): Promise<Connection
     const client = await pool.connect();
     try {
       const single: Database = drizzle(client, DRIZZLE_OPTIONS);
-      return await single.transaction(work, config);
-    } finally {
+      const result = await single.transaction(work, config);
       client.release();
+      return result;
+    } catch (error) {
+      client.release(isPassingFailure(error));
+      throw error;
     }
   };
   return { db, embedded: false, close: () => pool.end() };

@@ -30,7 +30,7 @@ function invalidInput(issues: Issue[]) {
   return new AppError(400, "invalid", message, fields);
 }
 
-function refusalFor(error: FastifyError): AppError {
+function refusalFor(error: FastifyError, bodyLimit: number): AppError {
   if (error instanceof AppError) return error;
   if (hasZodFastifySchemaValidationErrors(error)) {
     return invalidInput(
@@ -47,6 +47,9 @@ function refusalFor(error: FastifyError): AppError {
       error.issues.map((one) => ({ ...one, field: one.path.join(".") || "body", kind: one.code })),
     );
   }
+  if (error.code === "FST_ERR_CTP_BODY_TOO_LARGE") {
+    return new AppError(413, "too_large", `The body is over the limit of ${bodyLimit / 1024} kB.`);
+  }
   const status = error.statusCode ?? 500;
   if (status >= 400 && status < 500) {
     return new AppError(status, STATUS_CODES[status] ?? "bad_request", error.message);
@@ -61,7 +64,7 @@ function refusalFor(error: FastifyError): AppError {
 }
 
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
-  const refusal = refusalFor(error);
+  const refusal = refusalFor(error, request.routeOptions.bodyLimit);
   if (refusal.status === 500) {
     request.log.error({ err: error, route: request.routeOptions.url }, "A request failed");
   }

@@ -1,5 +1,5 @@
 import { readFileSync } from "node:fs";
-import { extname } from "node:path";
+import { extname, posix } from "node:path";
 import fastifyStatic from "@fastify/static";
 import type { FastifyReply } from "fastify";
 import { pageHeaders } from "../security/headers";
@@ -38,7 +38,9 @@ export const webAppRoutes: Routes = async (app, { config }) => {
   app.get<Wildcard>("/*", HIDDEN, (request, reply) => {
     const path = request.params["*"];
     if (/^(api|photos|\.well-known)(\/|$)/.test(path)) return reply.callNotFound();
-    return reply.sendFile(extname(path) ? path : "index.html");
+    // A room's id may hold a dot, so a browser that asks for a page gets one whatever the ending.
+    const wantsPage = request.headers.accept?.includes("text/html") && extname(path) !== ".html";
+    return reply.sendFile(extname(path) && !wantsPage ? path : "index.html");
   });
 };
 
@@ -48,7 +50,7 @@ export const backOfficeRoutes: Routes = async (app, { config }) => {
   app.get("/editor", HIDDEN, (_request, reply) => reply.redirect("/editor/"));
   app.get<Wildcard>("/editor/*", HIDDEN, (request, reply) => {
     const path = request.params["*"];
-    return reply.sendFile(extname(path) ? path : `${path}/index.html`);
+    return reply.sendFile(extname(path) ? path : posix.join(path, "index.html"));
   });
 };
 
