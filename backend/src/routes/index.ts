@@ -1,12 +1,13 @@
 import type { Routes } from "./api";
 import { appLinkRoutes } from "./appLinks";
+import { basemapRoutes } from "./basemap";
 import { catalogueRoutes } from "./catalogue";
 import { healthRoutes } from "./health";
 import { MEMBER_ROUTES } from "./member";
 import { backOfficeRoutes, photoRoutes, webAppRoutes } from "./site";
 
 /** Under /api/v1, with nothing in the way: no cookies, no rate limit, their own caching. */
-export const PUBLIC_ROUTES: Routes[] = [healthRoutes, catalogueRoutes];
+export const PUBLIC_ROUTES: Routes[] = [healthRoutes, catalogueRoutes, basemapRoutes];
 
 /** Under /api/v1, for members (under /editor, for editors), compressed and never stored. */
 export const PRIVATE_ROUTES: Routes[] = [...MEMBER_ROUTES];

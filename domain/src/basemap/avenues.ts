@@ -1,6 +1,6 @@
 /** The main roads, sketched through their junctions as `[lat, lon]`: right to a few blocks. */
 
-export type Avenue = { name: string; major: boolean; path: [number, number][] };
+import type { Avenue } from "../basemap";
 
 const major = (name: string, path: Avenue["path"]): Avenue => ({ name, major: true, path });
 const minor = (name: string, path: Avenue["path"]): Avenue => ({ name, major: false, path });
