@@ -9,7 +9,7 @@ export const memberTransport: SyncPorts["transport"] = async (call) => {
     ...call,
     headers: { ...call.headers, ...(token && { Authorization: `Bearer ${token}` }) },
     withCredentials: SESSION_KIND === "cookie",
-    validateStatus: null,
+    validateStatus: () => true,
   });
   return { status, data, headers: headers as ApiAnswer["headers"] };
 };
