@@ -1,7 +1,7 @@
 /** The app's own queue, on a storage in memory and a network that a test controls. */
 import { randomUUID } from "node:crypto";
 import { createSyncEngine } from "../../../mobile/src/sync/engine";
-import type { ApiRequest } from "../../../mobile/src/sync/ports";
+import type { ApiAnswer, ApiRequest } from "../../../mobile/src/sync/ports";
 import { signedInMember } from "../../src/testing/members";
 import type { TestApp } from "../../src/testing/testApp";
 
@@ -11,11 +11,11 @@ export class Device {
   engine!: ReturnType<typeof createSyncEngine>;
   /** How far the device's clock is ahead of the server's. */
   skewMs = 0;
-  session?: { authorization?: string };
+  session?: Record<string, string>;
   /** The delay of each retry that was scheduled. Tests do the retrying. */
   waits: number[] = [];
   /** `deliver` hands the request to the server and gives its answer. */
-  network = (_request: ApiRequest, deliver) => deliver();
+  network = (_request: ApiRequest, deliver: () => Promise<ApiAnswer>) => deliver();
   /** Called before each write to storage, with the rows that it sets. */
   beforeWrite = (_pairs: [string, string][]) => {};
   private life = { isOver: false };
@@ -41,7 +41,7 @@ export class Device {
   async launch() {
     this.kill();
     const life = (this.life = { isOver: false });
-    const write = async (pairs, keys) => {
+    const write = async (pairs: [string, string][], keys: string[]) => {
       if (!life.isOver) this.beforeWrite(pairs);
       if (life.isOver) throw new Error("The app was closed");
       for (const [key, text] of pairs) this.stored.set(key, text);
@@ -50,7 +50,7 @@ export class Device {
     this.engine = createSyncEngine({
       storage: {
         getAllKeys: async () => [...this.stored.keys()],
-        multiGet: async (keys) => keys.map((key) => [key, this.stored.get(key) ?? null]),
+        multiGet: async (keys) => keys.map((key) => [key, this.stored.get(key) ?? null] as const),
         multiSet: (pairs) => write(pairs, []),
         multiRemove: (keys) => write([], keys),
       },
@@ -67,13 +67,13 @@ export class Device {
     return this;
   }
 
-  private async deliver({ method, url, data }: ApiRequest, headers) {
+  private async deliver({ method, url, data }: ApiRequest, headers?: Record<string, string>) {
     const { app } = this.backend;
     const answer = await app.inject({ method, url: `/api/v1${url}`, body: data, headers });
     return {
       status: answer.statusCode,
       data: answer.body && answer.json(),
-      headers: answer.headers,
+      headers: answer.headers as ApiAnswer["headers"],
     };
   }
 
@@ -88,6 +88,6 @@ export class Device {
 }
 
 export function roomOf({ context }: TestApp, roomId: string) {
-  const { id, name, active, venueId } = context.catalogue.current.rooms.get(roomId);
-  return { id, name, active, venue: context.catalogue.current.venues.get(venueId) };
+  const { id, name, active, venueId } = context.catalogue.current.rooms.get(roomId)!;
+  return { id, name, active, venue: context.catalogue.current.venues.get(venueId)! };
 }
