@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { ApiError } from "@/api/client";
 import { MemberList } from "@/components/member/MemberList";
 import { SavedRoomRow } from "@/components/member/SavedRoomRow";
 import { Screen } from "@/components/shell/Screen";
@@ -60,10 +61,12 @@ export function PlanScreen() {
         </ScrollColumn>
       );
     }
-    const title = error ? describeRefusal(t, error) : t("agenda.gone");
+    const isUnknownRoom = error instanceof ApiError && error.status === 404;
+    const failure = isUnknownRoom ? { code: "room_not_found" } : error;
+    const title = failure ? describeRefusal(t, failure) : t("agenda.gone");
     return (
       <EmptyState icon="calendar-outline" title={title}>
-        {error && <Button label={t("common.retry")} onPress={retry} />}
+        {error && !isUnknownRoom && <Button label={t("common.retry")} onPress={retry} />}
         <Button kind="secondary" label={t("common.back")} onPress={goBack} />
       </EmptyState>
     );

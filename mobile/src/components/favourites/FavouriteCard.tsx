@@ -1,4 +1,5 @@
 import type { Favourite } from "@lhf/domain/member";
+import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
@@ -8,6 +9,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { tick } from "@/lib/haptics";
 import { planVisit } from "@/lib/member/routes";
 import { addFavourite, removeFavourite } from "@/lib/member/writes";
+import { openRoom } from "@/lib/navigation";
 import { showToast } from "@/lib/toast";
 import type { Shown } from "@/sync/overlay";
 
@@ -22,6 +24,11 @@ const renderBin = () => (
 export function FavouriteCard({ favourite }: Props) {
   const { t } = useTranslation();
   const { room } = favourite;
+  // In a browser, a drag with the mouse also ends in a click.
+  const draggedId = useRef<string>(undefined);
+  const unlessDragged = (action: () => void) => {
+    if (draggedId.current !== favourite.id) action();
+  };
 
   async function remove() {
     tick();
@@ -39,22 +46,28 @@ export function FavouriteCard({ favourite }: Props) {
         key={favourite.id}
         renderRightActions={renderBin}
         rightThreshold={72}
+        onSwipeableOpenStartDrag={() => (draggedId.current = favourite.id)}
+        onSwipeableClose={() => (draggedId.current = undefined)}
         onSwipeableOpen={() => void remove()}
       >
         <View className="rounded-xl border border-line bg-surface p-3 pr-1">
-          <SavedRoomRow room={room} waiting={favourite.waiting}>
+          <SavedRoomRow
+            room={room}
+            waiting={favourite.waiting}
+            onPress={() => unlessDragged(() => openRoom(room.id))}
+          >
             {room.active && (
               <IconButton
                 look="tinted"
                 icon="calendar-outline"
                 label={t("favourites.plan", { name: room.name })}
-                onPress={() => planVisit(room.id)}
+                onPress={() => unlessDragged(() => planVisit(room.id))}
               />
             )}
             <IconButton
               icon="trash-outline"
               label={t("favourites.remove", { name: room.name })}
-              onPress={() => void remove()}
+              onPress={() => unlessDragged(() => void remove())}
             />
           </SavedRoomRow>
         </View>
