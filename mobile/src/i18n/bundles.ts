@@ -5,6 +5,7 @@ import { common } from "./texts/common";
 import { favourites } from "./texts/favourites";
 import { home } from "./texts/home";
 import { member } from "./texts/member";
+import { map } from "./texts/map";
 import { onboarding } from "./texts/onboarding";
 import { position } from "./texts/position";
 import { privacy } from "./texts/privacy";
@@ -21,6 +22,7 @@ export const bundles = {
   favourites,
   home,
   member,
+  map,
   onboarding,
   position,
   privacy,

@@ -2,6 +2,7 @@ import { addDays } from "@lhf/domain/cityTime";
 import { useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { dayQuery, desiresQuery, refreshCatalogue } from "@/api/catalogue";
+import { useMapAhead } from "@/components/map/MapCanvas";
 import { isInForeground } from "@/lib/foreground";
 import { useToday } from "@/store/clockStore";
 
@@ -16,6 +17,7 @@ export function CatalogueKeeper() {
     refetchOnMount: "always",
   });
   useQuery({ ...dayQuery(addDays(today, 1)), enabled: isFetchedAfterMount && isSuccess });
+  useMapAhead(isFetchedAfterMount);
   useEffect(() => {
     const timer = setInterval(() => isInForeground() && void refreshCatalogue(), REFRESH_EVERY_MS);
     return () => clearInterval(timer);
