@@ -8,6 +8,8 @@ jest.mock("@react-native-community/netinfo", () =>
   require("@react-native-community/netinfo/jest/netinfo-mock"),
 );
 jest.mock("expo-localization", () => ({ getLocales: () => [{ languageCode: "en" }] }));
+jest.mock("react-native-maps", () => require("./fakeMaps"));
+jest.mock("@react-native-community/datetimepicker", () => "DateTimePicker");
 jest.mock("@/lib/location/deviceLocation", () => ({
   deviceLocation: require("./fixedLocation").fixedLocation,
 }));

@@ -7,8 +7,6 @@ import { fakeApi } from "../../../test/fakeApi";
 import { COYOACAN, fixedPlace } from "../../../test/fixedLocation";
 import { openApp, pass, restartApp, roomNames, tap } from "../../../test/openApp";
 
-jest.mock("react-native-maps", () => require("../../../test/fakeMaps"));
-
 beforeEach(() => {
   process.env.EXPO_PUBLIC_ANDROID_MAPS_KEY = "a-key";
 });
@@ -117,7 +115,7 @@ test("a refresh or a new order leaves the map alone, and a new search fits it ag
   expect(pins()).toEqual([LUNA]);
   expect(region()).toEqual(zoomedIn);
 
-  act(() => usePreferencesStore.setState({ distanceKm: 20 }));
+  act(() => void usePreferencesStore.setState({ distanceKm: 20 }));
   await pass();
   expect(VENUES.every(isInView)).toBe(true);
 });
