@@ -34,10 +34,3 @@ jest.mock("expo-secure-store", () => {
     deleteItemAsync: async (key) => void keychain.delete(key),
   };
 });
-
-// Android's picker asks for its native modules as it is imported.
-jest.mock("@react-native-community/datetimepicker", () => ({
-  __esModule: true,
-  default: "DateTimePicker",
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
