@@ -19,7 +19,7 @@ export const cityClock = (instant: number) => wallClock(instant).slice(11, 16);
 
 /** The instant at which the city's clocks show `clock` (`HH:MM`) on `date`. */
 export const cityInstant = (date: CityDate, clock: string) =>
-  fromZonedTime(`${date}T${clock}:00${CITY_OFFSET}`, CITY_OFFSET).getTime();
+  fromZonedTime(`${date}T${clock}:00`, CITY_OFFSET).getTime();
 
 const utcMidnight = (date: CityDate) => Date.parse(`${date}T00:00:00Z`);
 
