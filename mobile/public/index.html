@@ -8,6 +8,7 @@
     />
     <meta name="color-scheme" content="light dark" />
     <meta name="referrer" content="no-referrer" />
+    <link rel="icon" href="data:," />
     <title>%WEB_TITLE%</title>
     <style>
       html,

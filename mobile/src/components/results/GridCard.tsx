@@ -5,6 +5,7 @@ import { listingFacts } from "@/components/catalogue/listingFacts";
 import { PriceLine } from "@/components/catalogue/PriceLine";
 import { RatingLine } from "@/components/catalogue/RatingLine";
 import { RoomPhoto } from "@/components/catalogue/RoomPhoto";
+import { FavouriteButton } from "@/components/favourites/FavouriteButton";
 import { AppText } from "@/components/ui/AppText";
 import { Badge } from "@/components/ui/Badge";
 import { Touchable } from "@/components/ui/Touchable";
@@ -41,6 +42,7 @@ export const GridCard = memo(function GridCard({ listing, date, ...viewpoint }: 
           </View>
         </View>
       </Touchable>
+      <FavouriteButton listing={listing} look="onPhoto" className="absolute right-1 top-1" />
     </View>
   );
 });
