@@ -1,5 +1,4 @@
 import { ZONES } from "./catalogue";
-import { isZone } from "./desires";
 import { DISTANCE_LIMIT_KM, type Point } from "./distance";
 import { isOpenAt } from "./hours";
 import { hasAllFeatures, isInChosenZone, type Listing } from "./matching";
@@ -38,7 +37,9 @@ export const effectiveOrder = ({ order, origin }: Pick<SearchQuery, "order" | "o
 function inOrder(index: SearchIndex, query: SearchQuery, isFound: Uint8Array): Listing[] {
   const found: Listing[] = [];
   const collect = (positions: number[]) => {
-    for (const position of positions) if (isFound[position]) found.push(index.listings[position]!);
+    for (let at = 0; at < positions.length; at++) {
+      if (isFound[positions[at]!] === 1) found.push(index.listings[positions[at]!]!);
+    }
   };
   const order = effectiveOrder(query);
   if (order === "price") collect(index.byPrice);
@@ -62,35 +63,34 @@ export function search(index: SearchIndex, query: SearchQuery): SearchResult {
   const limitKm = query.limitKm ?? Infinity;
   const maxCents = query.maxPriceCents ?? Infinity;
 
-  const isFound = new Uint8Array(index.listings.length);
-  const counts = new Map<string, number>(ZONES.map((zone) => [zone, 0]));
+  const { venueOf, zoneOf, cents, featuresOf } = index;
+  const isOpen = query.openNow && index.venues.map((venue) => isOpenAt(venue.openHours, query.now));
+
+  const isFound = new Uint8Array(hasFeatures.length);
+  const zoneCounts = new Uint32Array(ZONES.length);
+  const featureCounts = new Uint32Array(index.features.length);
   const beyondLimit = { count: 0, nearestKm: Infinity };
 
-  index.venues.forEach((venue, at) => {
-    const isNear = !km || km[at]! <= limitKm;
-    if (!isNear && !inZone[at]) return;
-    if (query.openNow && !isOpenAt(venue.openHours, query.now)) return;
-    let matches = 0;
-    for (const position of index.byVenue[at]!) {
-      if (!hasFeatures[position] || index.cents[position]! > maxCents) continue;
-      matches++;
-      if (isNear && inZone[at]) isFound[position] = 1;
+  for (let position = 0; position < hasFeatures.length; position++) {
+    if (hasFeatures[position] === 0 || cents[position]! > maxCents) continue;
+    const venue = venueOf[position]!;
+    if (isOpen && !isOpen[venue]) continue;
+    if (km && km[venue]! > limitKm) {
+      if (!inZone[venue]) continue;
+      beyondLimit.count++;
+      beyondLimit.nearestKm = Math.min(beyondLimit.nearestKm, km[venue]!);
+      continue;
     }
-    if (matches === 0) return;
-    if (isNear) {
-      counts.set(venue.zone, (counts.get(venue.zone) ?? 0) + matches);
-    } else {
-      beyondLimit.count += matches;
-      beyondLimit.nearestKm = Math.min(beyondLimit.nearestKm, km[at]!);
-    }
-  });
-
-  for (const [desire, holders] of index.holders) {
-    if (isZone(desire)) continue;
-    let count = 0;
-    for (let at = 0; at < holders.length; at++) count += isFound[holders[at]!]!;
-    counts.set(desire, count);
+    zoneCounts[zoneOf[venue]!]!++;
+    if (!inZone[venue]) continue;
+    isFound[position] = 1;
+    const features = featuresOf[position]!;
+    for (let at = 0; at < features.length; at++) featureCounts[features[at]!]!++;
   }
+
+  const counts = new Map<string, number>();
+  index.features.forEach((feature, at) => counts.set(feature, featureCounts[at]!));
+  ZONES.forEach((zone, at) => counts.set(zone, zoneCounts[at]!));
   return { listings: inOrder(index, query, isFound), counts, beyondLimit };
 }
 

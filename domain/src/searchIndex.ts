@@ -1,4 +1,4 @@
-import type { DayCatalogue } from "./catalogue";
+import { ZONES, type DayCatalogue } from "./catalogue";
 import { haversineKm, type Point } from "./distance";
 import { indexRooms, type RoomIndex } from "./matching";
 import { headlinePrice } from "./price";
@@ -14,6 +14,11 @@ export type SearchIndex = RoomIndex & {
   byRating: number[];
   /** Each venue's listings, cheapest first. */
   byVenue: number[][];
+  /** Each venue's zone, as a position in `ZONES`. */
+  zoneOf: Uint8Array;
+  /** Every mood and attraction, and each listing's own as positions among them. */
+  features: string[];
+  featuresOf: number[][];
   around(origin: Point): Surroundings;
 };
 
@@ -37,6 +42,13 @@ export function buildSearchIndex(day: Pick<DayCatalogue, "venues" | "rooms">): S
   const byVenue = index.venues.map((): number[] => []);
   for (const position of byPrice) byVenue[index.venueOf[position]!]!.push(position);
 
+  const zoneOf = Uint8Array.from(index.venues, (venue) => ZONES.indexOf(venue.zone));
+  const features = [...index.holders.keys()];
+  const featuresOf = rooms.map((): number[] => []);
+  features.forEach((feature, at) => {
+    for (const position of index.holders.get(feature)!) featuresOf[position]!.push(at);
+  });
+
   let last: (Point & Surroundings) | undefined;
   function around({ lat, lon }: Point): Surroundings {
     if (last?.lat === lat && last.lon === lon) return last;
@@ -49,5 +61,5 @@ export function buildSearchIndex(day: Pick<DayCatalogue, "venues" | "rooms">): S
     return last;
   }
 
-  return { ...index, cents, byPrice, byRating, byVenue, around };
+  return { ...index, cents, byPrice, byRating, byVenue, zoneOf, features, featuresOf, around };
 }

@@ -35,7 +35,11 @@ export function useRecordForm<Input, Values extends FieldValues>(
     record,
     blank,
     onSaved,
-  }: { record?: Stored<NoInfer<Input>>; blank: NoInfer<Input>; onSaved?: (saved: Stored<Input>) => void },
+  }: {
+    record?: Stored<NoInfer<Input>>;
+    blank: NoInfer<Input>;
+    onSaved?: (saved: Stored<Input>) => void;
+  },
 ) {
   const { t } = useTranslation();
   const queryClient = useQueryClient();

@@ -1,4 +1,5 @@
 import { FlashList, type FlashListProps } from "@shopify/flash-list";
+import { ListCell } from "@/components/ui/ListCell";
 import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -39,6 +40,7 @@ export function MemberList<Item>({ empty, ...list }: Props<Item>) {
     return (
       <View className="w-full max-w-column flex-1 self-center">
         <FlashList
+          CellRendererComponent={ListCell}
           {...list}
           ItemSeparatorComponent={Gap}
           contentContainerStyle={{ padding: 16, paddingBottom: insets.bottom + 16 }}

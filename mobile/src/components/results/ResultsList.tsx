@@ -1,5 +1,6 @@
 import type { Listing } from "@lhf/domain/matching";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { ListCell } from "@/components/ui/ListCell";
 import { useEffect, useRef, type ReactElement } from "react";
 import { RefreshControl, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -48,6 +49,7 @@ export function ResultsList({
 
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       key={layout}
       ref={list}
       testID={`results-${layout}`}

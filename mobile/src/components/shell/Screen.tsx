@@ -1,12 +1,14 @@
 import { useNavigation } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText } from "@/components/ui/AppText";
 import { IconButton } from "@/components/ui/IconButton";
 import { goBack } from "@/lib/navigation";
 import { StatusStrips } from "./StatusStrips";
+
+const NARROW = 360;
 
 type Props = {
   title: string;
@@ -26,6 +28,7 @@ type Props = {
 export function Screen({ title, leading, actions, toolbar, footer, wide, children }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { width } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   return (
     <View
@@ -47,7 +50,7 @@ export function Screen({ title, leading, actions, toolbar, footer, wide, childre
             <AppText
               role="heading"
               aria-live="polite"
-              size="title"
+              size={actions && width < NARROW ? "name" : "title"}
               strong
               numberOfLines={2}
               maxFontSizeMultiplier={1.5}
