@@ -27,6 +27,11 @@
         outline: 2px solid var(--ink);
         outline-offset: -2px;
       }
+      /* The router takes a covered screen out of the layout, which would lose a list's place. */
+      [aria-hidden="true"][style*="display: none"]:has([data-testid^="results-"]) {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

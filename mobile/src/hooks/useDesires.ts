@@ -23,7 +23,10 @@ export function useUsableDesires(chosen: readonly string[], replace: (usable: st
     replace(usable);
   });
   useEffect(() => {
-    if (mustDrop) drop();
+    if (!mustDrop) return;
+    // The router ignores a change made while a link's screen is still mounting.
+    const timer = setTimeout(() => drop());
+    return () => clearTimeout(timer);
   }, [mustDrop]);
   return usable;
 }

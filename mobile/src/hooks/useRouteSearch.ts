@@ -33,7 +33,8 @@ export function useRouteSearch() {
   useEffect(() => {
     if (!droppedDate) return;
     showToast(t(isCityDate(droppedDate) ? "results.pastDate" : "results.badDate"));
-    router.setParams({ date: undefined });
+    const timer = setTimeout(() => router.setParams({ date: undefined }));
+    return () => clearTimeout(timer);
   }, [droppedDate, t]);
 
   return { search: { ...linked, desires: usable }, change };

@@ -5,6 +5,7 @@ import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText } from "@/components/ui/AppText";
 import { IconButton } from "@/components/ui/IconButton";
+import { useTextScale } from "@/hooks/useTextScale";
 import { goBack } from "@/lib/navigation";
 import { StatusStrips } from "./StatusStrips";
 
@@ -29,6 +30,7 @@ export function Screen({ title, leading, actions, toolbar, footer, wide, childre
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { width } = useWindowDimensions();
+  const textScale = useTextScale();
   const insets = useSafeAreaInsets();
   return (
     <View
@@ -50,11 +52,11 @@ export function Screen({ title, leading, actions, toolbar, footer, wide, childre
             <AppText
               role="heading"
               aria-live="polite"
-              size={actions && width < NARROW ? "name" : "title"}
+              size={actions && width < NARROW * textScale ? "name" : "title"}
               strong
               numberOfLines={2}
               maxFontSizeMultiplier={1.5}
-              className="flex-1"
+              className="min-w-0 flex-1"
             >
               {title}
             </AppText>
