@@ -14,6 +14,9 @@ import { acceptCommands, forgetServer } from "./handOver";
 const REQUEST_GRACE_MS = 5_000;
 const GRACE_MS = 15_000;
 
+const EDITOR_HINT =
+  "To edit the catalogue, run `npm run -s cli -- editor add you@example.com` and sign in with that address. Codes appear here.";
+
 /** Node closes only the connections that are idle at first, and would wait for the others. */
 async function drain(app: Api) {
   const deadline = Date.now() + REQUEST_GRACE_MS;
@@ -72,6 +75,7 @@ export async function serve(config: Config, wantsDemo: boolean, terminal: Termin
     const stopped = new Promise((stop) => process.on("SIGINT", stop).on("SIGTERM", stop));
     terminal.print(`Love Hotel Finder is at ${address}`);
     terminal.print(`Back office: ${address}/editor   API: ${address}/api/docs`);
+    if (context.catalogue.current.demo) terminal.print(EDITOR_HINT);
 
     await stopped;
     setTimeout(() => {

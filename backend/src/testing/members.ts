@@ -38,15 +38,19 @@ export function clientOf(app: Api, headers: Headers = {}) {
 export type TestMember = ReturnType<typeof clientOf> & { user: Account; headers: Headers };
 
 /** A new session of the member at this address, opened without a code. */
+export async function openMemberSession(context: Context, email: string) {
+  const now = new Date(context.clock.now());
+  const account = await ensureAccount(context.db, { email, ageConfirmedAt: now, createdAt: now });
+  const { token } = await openSession(context.db, account, now.getTime());
+  return { user: accountAnswer(account), headers: { authorization: `Bearer ${token}` } };
+}
+
 export async function signedInMember(
   { app, context }: Backend,
   email = "ana@example.mx",
 ): Promise<TestMember> {
-  const now = new Date(context.clock.now());
-  const account = await ensureAccount(context.db, { email, ageConfirmedAt: now, createdAt: now });
-  const { token } = await openSession(context.db, account, now.getTime());
-  const headers = { authorization: `Bearer ${token}` };
-  return { ...clientOf(app, headers), user: accountAnswer(account), headers };
+  const session = await openMemberSession(context, email);
+  return { ...clientOf(app, session.headers), ...session };
 }
 
 export async function signedInEditor(backend: Backend, email = "editor@example.mx") {

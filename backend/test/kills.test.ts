@@ -1,0 +1,114 @@
+import { randomUUID } from "node:crypto";
+import { existsSync, readdirSync } from "node:fs";
+import { join } from "node:path";
+import { setTimeout as sleep } from "node:timers/promises";
+import fc from "fast-check";
+import { expect, test } from "vitest";
+import { prices, rooms } from "../src/db/schema/catalogue";
+import { startCli } from "../src/testing/processes";
+import { furnish, inside, newSettings, ON_POSTGRES, serving } from "./installation";
+
+const KILLS = Number(process.env.KILLS ?? 3);
+const PATIENCE = { timeout: 120_000 + KILLS * 30_000 };
+const ROOM = "luna-neon";
+
+type Server = Awaited<ReturnType<typeof serving>>;
+
+const pauses = (max: number) =>
+  fc.sample(fc.noBias(fc.integer({ min: 0, max })), { seed: 1, numRuns: KILLS });
+
+/** A member who notes a visit and rates it again and again, and remembers what was acknowledged. */
+function busyMember(headers: object) {
+  const visits: string[] = [];
+  let lastComment = 0;
+
+  async function visitAndRate(server: Server) {
+    const id = randomUUID();
+    const plannedAt = new Date(Date.now() + 60_000).toISOString();
+    const visit = await server.call("POST", "/me/agenda", headers, {
+      id,
+      roomId: ROOM,
+      plannedAt,
+      state: "visited",
+    });
+    expect(visit.status).toBe(200);
+    const count = visits.push(id);
+    const rating = { id, stars: (count % 5) + 1, comment: String(count) };
+    expect((await server.call("PUT", `/rooms/${ROOM}/rating`, headers, rating)).status).toBe(200);
+    lastComment = count;
+  }
+
+  return {
+    visitAndRate,
+    async writeUntilCutOff(server: Server) {
+      try {
+        for (let round = 0; round < 1_000; round++) await visitAndRate(server);
+      } catch (error) {
+        if (!(error instanceof TypeError)) throw error;
+      }
+    },
+    /** Gives the stars that stand. */
+    async checkNothingIsLost(server: Server) {
+      const stored = new Set((await server.get("/me/agenda", headers)).map(({ id }) => id));
+      expect(visits.filter((id) => !stored.has(id))).toEqual([]);
+      const [rating] = await server.get("/me/ratings", headers);
+      expect(Number(rating.comment)).toBeGreaterThanOrEqual(lastComment);
+      return rating.stars as number;
+    },
+  };
+}
+
+test(`${KILLS} kills during writes lose nothing that was acknowledged`, PATIENCE, async () => {
+  const settings = await newSettings();
+  const members = (await furnish(settings, 6)).map(busyMember);
+  let server = await serving(settings);
+  for (const pause of pauses(600)) {
+    await Promise.all(members.map((member) => member.visitAndRate(server)));
+    await Promise.all([
+      ...members.map((member) => member.writeUntilCutOff(server)),
+      sleep(pause).then(() => server.stop("SIGKILL")),
+    ]);
+
+    server = await serving(settings);
+    const stars = await Promise.all(members.map((member) => member.checkNothingIsLost(server)));
+    expect((await server.get(`/rooms/${ROOM}`)).room.ratingSpread).toEqual(
+      [1, 2, 3, 4, 5].map((star) => stars.filter((given) => given === star).length),
+    );
+  }
+});
+
+test.skipIf(ON_POSTGRES)(
+  "kills during the first start leave all of the demo or none",
+  PATIENCE,
+  async () => {
+    const settings = await newSettings();
+    const filesIn = (name: string) => {
+      const folder = join(settings.DATA_DIR, name);
+      return existsSync(folder) ? readdirSync(folder).length : 0;
+    };
+    async function killStartOnce(hasReached: () => boolean | Promise<boolean>) {
+      const starting = startCli(["serve", "--demo"], settings);
+      await expect.poll(hasReached, { interval: 5, timeout: PATIENCE.timeout }).toBe(true);
+      expect((await starting.stop("SIGKILL")).status).toBeNull();
+    }
+
+    await killStartOnce(() => filesIn("database.new") + filesIn("database") > 0);
+    await killStartOnce(() => filesIn("database") > 0);
+    // The rows are written once the last picture is.
+    await killStartOnce(async () => {
+      const drawn = filesIn("photos");
+      await sleep(1_000);
+      return drawn > 0 && drawn === filesIn("photos");
+    });
+
+    const left = await inside(settings, async ({ db, catalogue }) => ({
+      isBrandNew: catalogue.current.version === 0,
+      rooms: await db.$count(rooms),
+      hasPrices: (await db.$count(prices)) > 0,
+    }));
+    expect([
+      { isBrandNew: true, rooms: 0, hasPrices: false },
+      { isBrandNew: false, rooms: 600, hasPrices: true },
+    ]).toContainEqual(left);
+  },
+);
