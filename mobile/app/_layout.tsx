@@ -18,6 +18,14 @@ export default function RootLayout() {
       <EntryGuard>
         <Stack screenOptions={{ headerShown: false }}>
           <Stack.Screen name="(drawer)" />
+          <Stack.Screen
+            name="rate/[roomId]"
+            options={{
+              presentation: "transparentModal",
+              animation: "fade",
+              contentStyle: { backgroundColor: "transparent" },
+            }}
+          />
         </Stack>
       </EntryGuard>
     </AppProviders>

@@ -9,7 +9,9 @@ import { map } from "./texts/map";
 import { onboarding } from "./texts/onboarding";
 import { position } from "./texts/position";
 import { privacy } from "./texts/privacy";
+import { rating } from "./texts/rating";
 import { results } from "./texts/results";
+import { room } from "./texts/room";
 import { settings } from "./texts/settings";
 import { sync } from "./texts/sync";
 
@@ -26,7 +28,9 @@ export const bundles = {
   onboarding,
   position,
   privacy,
+  rating,
   results,
+  room,
   settings,
   sync,
 };

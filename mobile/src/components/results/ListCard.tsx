@@ -8,8 +8,10 @@ import { RoomPhoto } from "@/components/catalogue/RoomPhoto";
 import { FavouriteButton } from "@/components/favourites/FavouriteButton";
 import { AppText } from "@/components/ui/AppText";
 import { Badge } from "@/components/ui/Badge";
+import { IconButton } from "@/components/ui/IconButton";
 import { Touchable } from "@/components/ui/Touchable";
 import { openRoom } from "@/lib/navigation";
+import { openRoute } from "@/lib/outsideApps";
 import type { CardProps } from "./cardProps";
 
 export const ListCard = memo(function ListCard({ listing, date, ...viewpoint }: CardProps) {
@@ -41,12 +43,19 @@ export const ListCard = memo(function ListCard({ listing, date, ...viewpoint }: 
             <RatingLine facts={facts} after={facts.distance} />
             <Badge {...facts.open} />
           </View>
-          <View className="min-h-11 grow justify-end pb-1 pr-20">
+          <View className="min-h-11 grow justify-end pb-1 pr-10">
             <PriceLine facts={facts} />
           </View>
         </View>
       </Touchable>
       <FavouriteButton listing={listing} className="absolute right-0 top-0" />
+      <IconButton
+        icon="navigate"
+        look="tinted"
+        label={t("room.routeTo", { name: venue.name })}
+        className="absolute bottom-1 right-1"
+        onPress={() => void openRoute(venue)}
+      />
     </View>
   );
 });

@@ -6,6 +6,7 @@ import { clearAnswers } from "@/storage/answerCache";
 import { memberSync } from "@/store/memberStore";
 import { usePositionStore } from "@/store/positionStore";
 import { usePreferencesStore } from "@/store/preferencesStore";
+import { useRatingDrafts } from "@/store/ratingDraftStore";
 import { useSearchStore } from "@/store/searchStore";
 import { dropOrphanToken } from "./lifecycle";
 
@@ -24,6 +25,7 @@ async function forgetViewedRooms() {
 function eraseTraces() {
   usePreferencesStore.setState(usePreferencesStore.getInitialState());
   useSearchStore.setState(useSearchStore.getInitialState());
+  useRatingDrafts.setState({}, true);
   usePositionStore.persist.clearStorage();
   queryClient.removeQueries({ queryKey: PASSKEYS_KEY });
   return Promise.allSettled([forgetViewedRooms(), Image.clearDiskCache()]);

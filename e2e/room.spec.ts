@@ -1,0 +1,81 @@
+import { button, firstVisit, onServer, signIn } from "./support/member";
+import { AT_THE_ZOCALO, cardSentences } from "./support/results";
+import { expect, test } from "./support/test";
+
+test.use(AT_THE_ZOCALO);
+
+test("Acceptance check 4: Distance limit", async ({ page }) => {
+  await firstVisit(page, "/results");
+  await button(page, "Distance limit: Within 10 km").click();
+  await page.getByRole("radio", { name: "5 km", exact: true }).click();
+  await button(page, "Done").click();
+  const distances = async () =>
+    (await cardSentences(page)).map((card) => parseFloat(/[\d.]+ km/.exec(card)[0]));
+  await expect.poll(distances).toEqual([1.2, 1.2, 4, 4, 4, 0.4]);
+});
+
+test("Acceptance check 6: Price by date", async ({ page }) => {
+  await firstVisit(page, "/room/jardin-alberca");
+  await expect(page.getByText("$2,400 MXN", { exact: true })).toBeVisible();
+  await button(page, "Day: Today").click();
+  await page.getByRole("radio", { name: "Tomorrow" }).click();
+  await expect(page.getByText("Price not available for this day")).toBeVisible();
+  await page.goto("/room/jardin-jacuzzi?date=2027-03-16");
+  await expect(page.getByText("$860 MXN", { exact: true })).toBeVisible();
+  await page.goto("/room/luna-cerrada");
+  await expect(page.getByText("No longer available")).toBeVisible();
+});
+
+test("Acceptance check 10: Route without the navigation app", async ({ page }) => {
+  await firstVisit(page, "/room/luna-jacuzzi");
+  const opened = [];
+  await page.exposeFunction("noteLink", (link) => void opened.push(link));
+  await page.evaluate("window.open = window.noteLink; undefined");
+  await button(page, "Route").click();
+  await button(page, "Ride").click();
+  await expect.poll(() => opened.length).toBe(2);
+  expect(opened[0]).toBe("https://waze.com/ul?ll=19.4326%2C-99.1446&navigate=yes");
+  expect(JSON.parse(new URL(opened[1]).searchParams.get("drop[0]")).addressLine1).toBe(
+    "Peña & Niño #45, Col. Juárez",
+  );
+});
+
+test("Acceptance check 8: Rating gate", async ({ page, standIn }) => {
+  await firstVisit(page, "/room/luna-neon");
+  await button(page, "Rate").click();
+  await signIn(page, standIn);
+  await expect(page.getByText("Your agenda has no visit to this room.")).toBeVisible();
+  const entry = {
+    id: crypto.randomUUID(),
+    roomId: "luna-neon",
+    plannedAt: "2027-03-20T03:00:00Z",
+    note: "",
+    updatedAt: new Date(await standIn.now()).toISOString(),
+  };
+  await page.evaluate(
+    (body) =>
+      fetch("/api/v1/me/agenda", {
+        method: "POST",
+        headers: { "content-type": "application/json" },
+        body,
+      }).then(() => {}),
+    JSON.stringify(entry),
+  );
+  await page.goto("/room/luna-neon");
+  await button(page, "Rate").click();
+  await button(page, "I went").click();
+  await page.getByRole("radio", { name: /^4 of 5/ }).click();
+  await page.getByLabel("Comment (optional)").fill("<b>limpio</b>");
+  await button(page, "Submit").click();
+  await expect(page.getByText("4.0", { exact: true })).toBeVisible();
+
+  await button(page, "Rate").click();
+  await page.getByRole("radio", { name: /^2 of 5/ }).click();
+  await page.screenshot({ path: "/tmp/s-rate.png" });
+  await button(page, "Submit").click();
+  await expect(page.getByText("2.0", { exact: true })).toBeVisible();
+  expect(await onServer(page, "ratings")).toMatchObject([{ stars: 2, comment: "<b>limpio</b>" }]);
+  await page.screenshot({ path: "/tmp/s-room.png" });
+  await page.goto("/ratings");
+  await expect(page.getByText("<b>limpio</b>")).toBeVisible();
+});

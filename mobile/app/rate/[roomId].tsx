@@ -1,0 +1,1 @@
+export { RateSheet as default } from "@/components/rating/RateSheet";

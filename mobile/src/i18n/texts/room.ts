@@ -1,0 +1,36 @@
+import { defineTexts } from "../defineTexts";
+
+export const room = defineTexts({
+  en: {
+    title: "Room",
+    prices: "Prices",
+    hours: "Opening hours",
+    closed: "Closed",
+    address: "Address",
+    plan: "Add to agenda",
+    route: "Route",
+    routeTo: "Route to {{name}}",
+    ride: "Ride",
+    call: "Call",
+    previous: "Previous photo",
+    next: "Next photo",
+    unknown: "This room isn't listed",
+    nothingOpened: "No app opened. The address is {{address}}",
+  },
+  es: {
+    title: "Habitación",
+    prices: "Precios",
+    hours: "Horario",
+    closed: "Cerrado",
+    address: "Dirección",
+    plan: "Agregar a la agenda",
+    route: "Ruta",
+    routeTo: "Ruta a {{name}}",
+    ride: "Viaje",
+    call: "Llamar",
+    previous: "Foto anterior",
+    next: "Foto siguiente",
+    unknown: "Esta habitación no está en el catálogo",
+    nothingOpened: "No se abrió ninguna app. La dirección es {{address}}",
+  },
+});
