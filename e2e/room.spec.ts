@@ -71,11 +71,9 @@ test("Acceptance check 8: Rating gate", async ({ page, standIn }) => {
 
   await button(page, "Rate").click();
   await page.getByRole("radio", { name: /^2 of 5/ }).click();
-  await page.screenshot({ path: "/tmp/s-rate.png" });
   await button(page, "Submit").click();
   await expect(page.getByText("2.0", { exact: true })).toBeVisible();
   expect(await onServer(page, "ratings")).toMatchObject([{ stars: 2, comment: "<b>limpio</b>" }]);
-  await page.screenshot({ path: "/tmp/s-room.png" });
   await page.goto("/ratings");
   await expect(page.getByText("<b>limpio</b>")).toBeVisible();
 });

@@ -6,7 +6,8 @@ export const rating = defineTexts({
     question: "How was {{name}}?",
     visitOn: "Your visit on {{day}}",
     stars: "Stars",
-    words: { 1: "Bad", 2: "Fair", 3: "Good", 4: "Very good", 5: "Excellent" },
+    // prettier-ignore
+    words: { "1": "Bad", "2": "Fair", "3": "Good", "4": "Very good", "5": "Excellent" },
     spoken: "{{stars}} of 5, {{word}}",
     count_one: "{{count}} rating",
     count_other: "{{count}} ratings",
@@ -38,7 +39,8 @@ export const rating = defineTexts({
     question: "¿Qué tal estuvo {{name}}?",
     visitOn: "Tu visita del {{day}}",
     stars: "Estrellas",
-    words: { 1: "Mala", 2: "Regular", 3: "Buena", 4: "Muy buena", 5: "Excelente" },
+    // prettier-ignore
+    words: { "1": "Mala", "2": "Regular", "3": "Buena", "4": "Muy buena", "5": "Excelente" },
     spoken: "{{stars}} de 5, {{word}}",
     count_one: "{{count}} calificación",
     count_other: "{{count}} calificaciones",
