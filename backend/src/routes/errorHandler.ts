@@ -30,7 +30,7 @@ function invalidInput(issues: Issue[]) {
   return new AppError(400, "invalid", message, fields);
 }
 
-function refusalFor(error: FastifyError, bodyLimit: number): AppError {
+export function refusalFor(error: FastifyError, bodyLimit: number): AppError {
   if (error instanceof AppError) return error;
   if (hasZodFastifySchemaValidationErrors(error)) {
     return invalidInput(

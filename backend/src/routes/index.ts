@@ -2,6 +2,11 @@ import type { Routes } from "./api";
 import { appLinkRoutes } from "./appLinks";
 import { basemapRoutes } from "./basemap";
 import { catalogueRoutes } from "./catalogue";
+import { editorDemoRoutes } from "./editor/demo";
+import { editorPhotoRoutes } from "./editor/photos";
+import { editorPriceRoutes } from "./editor/prices";
+import { editorRecordRoutes } from "./editor/records";
+import { editorSheetRoutes } from "./editor/sheets";
 import { healthRoutes } from "./health";
 import { MEMBER_ROUTES } from "./member";
 import { backOfficeRoutes, photoRoutes, webAppRoutes } from "./site";
@@ -10,7 +15,14 @@ import { backOfficeRoutes, photoRoutes, webAppRoutes } from "./site";
 export const PUBLIC_ROUTES: Routes[] = [healthRoutes, catalogueRoutes, basemapRoutes];
 
 /** Under /api/v1, for members (under /editor, for editors), compressed and never stored. */
-export const PRIVATE_ROUTES: Routes[] = [...MEMBER_ROUTES];
+export const PRIVATE_ROUTES: Routes[] = [
+  ...MEMBER_ROUTES,
+  editorRecordRoutes,
+  editorPriceRoutes,
+  editorPhotoRoutes,
+  editorSheetRoutes,
+  editorDemoRoutes,
+];
 
 /** At the root. */
 export const SITE_ROUTES: Routes[] = [appLinkRoutes, photoRoutes, backOfficeRoutes, webAppRoutes];

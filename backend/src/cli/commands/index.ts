@@ -1,5 +1,7 @@
 import type { AddCommand } from "../command";
 import { editorCommand } from "./editor";
+import { addExport } from "./export";
+import { addImport } from "./import";
 
 /** Every command but `serve`. */
-export const COMMANDS: AddCommand[] = [editorCommand];
+export const COMMANDS: AddCommand[] = [addImport, addExport, editorCommand];

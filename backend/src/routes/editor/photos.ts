@@ -1,0 +1,33 @@
+import multipart from "@fastify/multipart";
+import { upsertPhotos } from "../../repositories/catalogueWrites";
+import { refuseProblems } from "../../services/editor/refusals";
+import { MAX_PHOTO_BYTES, PhotoRefusal, storePhoto } from "../../services/photos";
+import type { Routes } from "../api";
+import { TAGS as tags } from "./schemas";
+
+export const editorPhotoRoutes: Routes = async (api, { config, db }) => {
+  await api.register(multipart, {
+    limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 0 },
+    throwFileSizeLimit: false,
+  });
+
+  api.post(
+    "/editor/photos",
+    {
+      schema: {
+        tags,
+        summary: "Upload one photo, to be named in a room's photoIds",
+        consumes: ["multipart/form-data"],
+      },
+    },
+    async (request, reply) => {
+      const part = request.isMultipart() ? await request.file() : undefined;
+      if (!part) return refuseProblems({ file: "required" });
+      const bytes = await part.toBuffer();
+      if (part.file.truncated) throw new PhotoRefusal("photo_too_large");
+      const photo = await storePhoto(config.dataDir, bytes);
+      await upsertPhotos(db, [photo]);
+      return reply.code(201).send({ id: photo.id });
+    },
+  );
+};

@@ -1,0 +1,43 @@
+import type { Row } from "./row";
+
+/** SCIAN's group of hotels, motels and the like. */
+const LODGING = "7211";
+const NO_VALUE = /^(0|s\/?n|ninguno|sin (nombre|referencia|n[uú]mero))$/i;
+const SMALL_WORDS = /(?<=\S )(De|Del|La|Las|Los|El|Y|A|Al|En)(?= )/g;
+const ROMAN_OR_LEGAL = /(?<![\p{L}])(Ii|Iii|Iv|Vi|Vii|Viii|Ix|Xx|Xxi|Sa|Cv)(?![\p{L}])/gu;
+
+export const isDirectoryRow = (row: Row<"venues">) => row.has("street") || row.has("activity");
+
+export const isLodging = (row: Row<"venues">) =>
+  !row.text("activity") || row.text("activity").startsWith(LODGING);
+
+/** The directory writes in capitals throughout. */
+export const inTitleCase = (text: string) =>
+  text === text.toUpperCase()
+    ? text
+        .toLowerCase()
+        .replace(/(?<![\p{L}\p{M}\d'’])\p{L}/gu, (letter) => letter.toUpperCase())
+        .replace(SMALL_WORDS, (word) => word.toLowerCase())
+        .replace(ROMAN_OR_LEGAL, (word) => word.toUpperCase())
+    : text;
+
+/** `Calzada de Tlalpan 1737, San Diego Churubusco, 04120 Coyoacán`, from the directory's parts. */
+export function directoryAddress(row: Row<"venues">): string {
+  const part = (field: Parameters<typeof row.text>[0]) =>
+    NO_VALUE.test(row.text(field)) ? "" : inTitleCase(row.text(field));
+  const joined = (separator: string, ...parts: string[]) => parts.filter(Boolean).join(separator);
+
+  const street = part("street");
+  const type = part("street_type").replace(/^Eje Vial$/, "Eje");
+  const namesItsType = /^(Avenida|Calzada|Calle|Eje|Andador|Camino|Carretera) /.test(street);
+  const number = part("street_number").replace(/\.0$/, "");
+  // A spreadsheet drops a postcode's leading zero.
+  const postcode = part("postcode").replace(/^\d{4}$/, "0$&");
+  return joined(
+    ", ",
+    street &&
+      joined(" ", namesItsType ? "" : type, street, number, number && part("street_letter")),
+    part("neighbourhood"),
+    joined(" ", postcode, part("borough")),
+  );
+}
