@@ -41,7 +41,7 @@ test("rooms are searched and filtered, and Back returns to the same rows", async
   standIn,
 }) => {
   await openAsEditor(page, standIn);
-  await field(page, "Prices running out · 2").check();
+  await field(page, "Prices running out · 2").click();
   await expect(page.getByRole("row", { name: "Cuarto Columpio" })).toContainText("None today");
   await page.getByRole("searchbox").pressSequentially("jardin");
   await expect(page.locator("tbody tr")).toHaveText([/Villa Alberca.*None on Tue 16 Mar/]);
@@ -58,7 +58,9 @@ test("rooms are searched and filtered, and Back returns to the same rows", async
 test("a desire, a venue and its room are added by hand", async ({ page, standIn }) => {
   await openAsEditor(page, standIn, "desires/");
   await button(page, "Add attraction").click();
-  await page.keyboard.type("Sauna\tSauna seco\n");
+  await page.keyboard.type("Sauna");
+  await page.keyboard.press("Tab");
+  await page.keyboard.type("Sauna seco\n");
   await expect(page.getByRole("row", { name: "Sauna seco" })).toBeVisible();
 
   await link(page, "Venues").click();

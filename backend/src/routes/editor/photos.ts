@@ -5,6 +5,8 @@ import { MAX_PHOTO_BYTES, PhotoRefusal, storePhoto } from "../../services/photos
 import type { Routes } from "../api";
 import { TAGS as tags } from "./schemas";
 
+const refuseBroken = () => refuseProblems({ file: "invalid" });
+
 export const editorPhotoRoutes: Routes = async (api, { config, db }) => {
   await api.register(multipart, {
     limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 0 },
@@ -21,9 +23,9 @@ export const editorPhotoRoutes: Routes = async (api, { config, db }) => {
       },
     },
     async (request, reply) => {
-      const part = request.isMultipart() ? await request.file() : undefined;
+      const part = request.isMultipart() ? await request.file().catch(refuseBroken) : undefined;
       if (!part) return refuseProblems({ file: "required" });
-      const bytes = await part.toBuffer();
+      const bytes = await part.toBuffer().catch(refuseBroken);
       if (part.file.truncated) throw new PhotoRefusal("photo_too_large");
       const photo = await storePhoto(config.dataDir, bytes);
       await upsertPhotos(db, [photo]);
