@@ -1,4 +1,5 @@
 import { foundProblems, type Problems } from "@lhf/domain/editorRules";
+import { useEffect } from "react";
 import { set, useForm, type DefaultValues, type FieldValues, type Path } from "react-hook-form";
 import { ApiError } from "@/api/client";
 
@@ -17,6 +18,17 @@ export function useCheckedForm<Values extends FieldValues>(
       return { values: {}, errors };
     },
   });
+  // One field's problem may be mended in another, as a latitude's is by the longitude.
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ type }) => {
+          if (type === "change" && form.formState.submitCount > 0) void form.trigger();
+        },
+      }),
+    [form],
+  );
   const showRefusal = (error: Error) => {
     if (!(error instanceof ApiError)) return;
     for (const [field, type] of Object.entries(error.fields)) {

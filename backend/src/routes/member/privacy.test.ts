@@ -1,6 +1,8 @@
 import { sql } from "drizzle-orm";
 import { randomUUID } from "node:crypto";
 import { afterAll, beforeAll, beforeEach, expect, test } from "vitest";
+import { readConfig } from "../../config/config";
+import { createLog } from "../../log";
 import { clientOf, signedInMember } from "../../testing/members";
 import { seedFixtures } from "../../testing/seedFixtures";
 import { createTestApp } from "../../testing/testApp";
@@ -10,12 +12,15 @@ const ENTRY = randomUUID();
 const LISTS = ["/me/favourites", "/me/agenda", "/me/ratings"];
 const PUBLIC = /^\/api\/v1\/(auth|health|desires|basemap|rooms(\/\{\w+\})?$)/;
 
+const logged = [];
 let backend, ana;
 const stamp = () => new Date(backend.clock.now()).toISOString();
 const listsOf = (member) => Promise.all(LISTS.map(async (path) => (await member.get(path)).json()));
 
 beforeAll(async () => {
-  backend = await createTestApp();
+  backend = await createTestApp({
+    log: createLog(readConfig({ LOG_LEVEL: "info" }), { write: (line) => logged.push(line) }),
+  });
 });
 afterAll(() => backend.close());
 
@@ -101,4 +106,10 @@ test("the database holds no token, and nothing of a deleted member", async () =>
   expect(await everyRow()).not.toMatch(
     new RegExp(`secret (note|comment)|ana@|${ana.user.id}|${ENTRY}`),
   );
+});
+
+test("a member's use and deletion leave no line in the log, even at its most talkative", async () => {
+  await ana.delete(`/me/favourites/${ROOM}?updatedAt=${stamp()}`);
+  await ana.delete("/me");
+  expect(logged).toEqual([]);
 });

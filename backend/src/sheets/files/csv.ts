@@ -12,10 +12,13 @@ const SLICE_LENGTH = 64 * 1024;
 /** No row is this many slices long, unless a quotation mark was left open. */
 const MAX_SLICES_PER_ROW = 16;
 
+// The detector calls UTF-8 with a byte-order mark `utf-8-sig`, a name that iconv does not know.
 const decode = (bytes: Buffer) =>
   iconv.decode(
     bytes,
-    chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: bytes.length || 1 }).encoding!,
+    chardet
+      .detect(bytes, { includeEncodings: ENCODINGS, maxBytes: bytes.length || 1 })
+      .encoding!.replace(/-sig$/i, ""),
   );
 
 // A leading apostrophe keeps a spreadsheet from running text as a formula.

@@ -6,6 +6,7 @@ import { useColorScheme } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { queryClient } from "@/api/queryClient";
 import { useColours } from "@/hooks/useColours";
+import { PrivacyCover } from "./PrivacyCover";
 import { ToastHost } from "./ToastHost";
 
 export function AppProviders({ children }: { children: ReactNode }) {
@@ -21,6 +22,7 @@ export function AppProviders({ children }: { children: ReactNode }) {
         <ThemeProvider value={theme}>{children}</ThemeProvider>
         <StatusBar style="auto" />
         <ToastHost />
+        <PrivacyCover />
       </QueryClientProvider>
     </GestureHandlerRootView>
   );
