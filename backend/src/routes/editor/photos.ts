@@ -25,7 +25,8 @@ export const editorPhotoRoutes: Routes = async (api, { config, db }) => {
     async (request, reply) => {
       const part = request.isMultipart() ? await request.file().catch(refuseBroken) : undefined;
       if (!part) return refuseProblems({ file: "required" });
-      const bytes = await part.toBuffer().catch(refuseBroken);
+      const bytes = await part.toBuffer().catch(() => undefined);
+      if (!bytes) return refuseBroken();
       if (part.file.truncated) throw new PhotoRefusal("photo_too_large");
       const photo = await storePhoto(config.dataDir, bytes);
       await upsertPhotos(db, [photo]);
