@@ -30,7 +30,7 @@ export const desire: z.ZodType<Desire> = z.object({
   order: z.int(),
 });
 
-const venue: z.ZodType<Venue> = z.object({
+export const venue = z.object({
   id: z.string(),
   name: z.string(),
   zone: z.enum(ZONES),
@@ -41,7 +41,13 @@ const venue: z.ZodType<Venue> = z.object({
     z.object({ day: z.int(), open: z.string(), close: z.string(), is24h: z.boolean() }),
   ),
   phoneForVenue: z.string().optional(),
-});
+}) satisfies z.ZodType<Venue>;
+
+export const ratingSummary = {
+  ratingAvg: z.number(),
+  ratingCount: z.int(),
+  ratingSpread: z.array(z.int()),
+};
 
 const room: z.ZodType<Room> = z.object({
   id: z.string(),
@@ -53,9 +59,7 @@ const room: z.ZodType<Room> = z.object({
   moods: z.array(z.string()),
   stayOptions: z.array(z.object({ hours: z.int(), label: z.string() })),
   active: z.boolean(),
-  ratingAvg: z.number(),
-  ratingCount: z.int(),
-  ratingSpread: z.array(z.int()),
+  ...ratingSummary,
   prices: z.array(z.object({ stayHours: z.int(), amountCents: z.int() })),
 });
 

@@ -1,7 +1,7 @@
 /** The answers of the sign-in and member calls, for OpenAPI and the type checker. */
-import { ZONES } from "@lhf/domain/catalogue";
 import { AGENDA_STATES, LAYOUTS } from "@lhf/domain/member";
 import { z } from "zod";
+import { ratingSummary, venue } from "../catalogue/schemas";
 
 const instant = z.iso.datetime();
 
@@ -11,17 +11,7 @@ const roomSummary = z.object({
   active: z.boolean(),
   photo: z.string().optional(),
   coverHash: z.string().optional(),
-  venue: z.object({
-    id: z.string(),
-    name: z.string(),
-    zone: z.enum(ZONES),
-    lat: z.number(),
-    lon: z.number(),
-    addressText: z.string(),
-    openHours: z.array(
-      z.object({ day: z.int(), open: z.string(), close: z.string(), is24h: z.boolean() }),
-    ),
-  }),
+  venue: venue.omit({ phoneForVenue: true }),
 });
 
 const roomRecord = z.object({
@@ -31,11 +21,6 @@ const roomRecord = z.object({
   room: roomSummary,
 });
 const deleted = z.object({ deleted: z.literal(true), updatedAt: instant });
-const ratingSummary = {
-  ratingAvg: z.number(),
-  ratingCount: z.int(),
-  ratingSpread: z.array(z.int()),
-};
 
 export const account = z.object({
   id: z.guid(),
