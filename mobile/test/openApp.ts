@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
 import path from "node:path";
 import { queryClient } from "@/api/queryClient";
+import { clearPicks } from "@/store/compareStore";
 import { useDeviceStore } from "@/store/deviceStore";
 import { usePositionStore } from "@/store/positionStore";
 import { usePreferencesStore } from "@/store/preferencesStore";
@@ -12,6 +13,7 @@ import { resetPlace } from "./fixedLocation";
 
 function forgetMemory() {
   queryClient.clear();
+  clearPicks();
   for (const store of [useDeviceStore, usePositionStore, usePreferencesStore, useSearchStore]) {
     store.setState(store.getInitialState(), true);
   }

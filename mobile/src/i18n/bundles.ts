@@ -2,6 +2,7 @@ import { account } from "./texts/account";
 import { agenda } from "./texts/agenda";
 import { catalogue } from "./texts/catalogue";
 import { common } from "./texts/common";
+import { compare } from "./texts/compare";
 import { favourites } from "./texts/favourites";
 import { home } from "./texts/home";
 import { member } from "./texts/member";
@@ -21,6 +22,7 @@ export const bundles = {
   agenda,
   catalogue,
   common,
+  compare,
   favourites,
   home,
   member,

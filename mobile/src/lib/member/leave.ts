@@ -3,6 +3,7 @@ import { endSessions, eraseAccount, PASSKEYS_KEY } from "@/api/account";
 import { queryClient } from "@/api/queryClient";
 import { CATALOGUE, saveLater } from "@/api/savedQuery";
 import { clearAnswers } from "@/storage/answerCache";
+import { clearPicks } from "@/store/compareStore";
 import { memberSync } from "@/store/memberStore";
 import { usePositionStore } from "@/store/positionStore";
 import { usePreferencesStore } from "@/store/preferencesStore";
@@ -25,6 +26,7 @@ async function forgetViewedRooms() {
 function eraseTraces() {
   usePreferencesStore.setState(usePreferencesStore.getInitialState());
   useSearchStore.setState(useSearchStore.getInitialState());
+  clearPicks();
   useRatingDrafts.setState({}, true);
   usePositionStore.persist.clearStorage();
   queryClient.removeQueries({ queryKey: PASSKEYS_KEY });
