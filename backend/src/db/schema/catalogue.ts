@@ -12,10 +12,19 @@ import {
   pgTable,
   primaryKey,
   text,
+  timestamp,
 } from "drizzle-orm/pg-core";
 
 /** Raised by each edit but not by a rating, so that nobody saves over a change they have not seen. */
 const editVersion = () => integer().notNull().default(1);
+
+/** The versions after `from`, up to `to`, changed this record (with a room, its prices) and no other. */
+export type RecordEdit = {
+  from: number;
+  to: number;
+  table: "desires" | "venues" | "rooms" | "photos";
+  id: string;
+};
 
 /** One row. */
 export const installation = pgTable(
@@ -26,6 +35,8 @@ export const installation = pgTable(
     demo: boolean().notNull().default(false),
     /** Raised by a trigger at every change to the catalogue other than a rating. */
     catalogueVersion: bigint({ mode: "number" }).notNull().default(0),
+    /** Oldest first. A process that they bring up to date need not reload the catalogue. */
+    recentEdits: jsonb().$type<RecordEdit[]>().notNull().default([]),
   },
   (table) => [check("installation_has_one_row", sql`${table.id} = 1`)],
 );
@@ -56,6 +67,12 @@ export const photos = pgTable("photos", {
   thumbHash: text().notNull(),
 });
 
+/** Photos whose row is gone and whose files are still to be deleted. */
+export const discardedPhotos = pgTable("discarded_photos", {
+  id: text().primaryKey(),
+  discardedAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
+});
+
 export const rooms = pgTable(
   "rooms",
   {
@@ -76,7 +93,7 @@ export const rooms = pgTable(
     /** The transaction that last wrote the rating, set by a trigger. */
     ratedIn: bigint({ mode: "number" }).notNull().default(0),
   },
-  (table) => [index().on(table.venueId)],
+  (table) => [index().on(table.venueId), index().on(table.ratedIn)],
 );
 
 export const prices = pgTable(
