@@ -1,11 +1,15 @@
 import { build } from "esbuild";
-import backend from "../backend/package.json";
+import project from "../package.json";
 import { ROOT } from "./npm";
 
-/** What the bundle loads from node_modules at run time. Everything else is inside it. */
-export const RUNTIME_PACKAGES = Object.keys(backend.dependencies).filter(
-  (name) => !name.startsWith("@lhf/"),
-);
+/**
+ * All that an installed package fetches: libraries with native code or files of their own.
+ * Everything else is inside the bundle, at the version that was tested.
+ */
+const RUNTIME_PACKAGES = Object.keys(project.dependencies);
+
+/** Bundled CommonJS libraries still `require` Node's own modules. */
+const REQUIRE = `const require = process.getBuiltinModule("module").createRequire(import.meta.url);`;
 
 export const bundleBackend = (outdir: string) =>
   build({
@@ -18,5 +22,6 @@ export const bundleBackend = (outdir: string) =>
     format: "esm",
     target: "node20",
     external: RUNTIME_PACKAGES,
+    banner: { js: REQUIRE },
     logLevel: "error",
   });

@@ -1,0 +1,11 @@
+// npm runs `prepare` before it packs the project, for a tarball or an install from a git URL. It
+// also runs it after installing a checkout's own dependencies, when no build is wanted yet.
+import { execFileSync } from "node:child_process";
+import { relative } from "node:path";
+
+const { npm_command: command, npm_config_local_prefix: project = "" } = process.env;
+const installsCheckout = ["ci", "install"].includes(command) && relative(project, ".") === "";
+
+if (!installsCheckout) {
+  execFileSync(process.execPath, ["--import", "tsx", "scripts/build.ts"], { stdio: "inherit" });
+}
