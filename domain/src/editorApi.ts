@@ -91,7 +91,13 @@ export type PriceEdit = {
   was: number | null;
 };
 
-/** `POST /rooms/:id/prices/fill` → `{days}`. Both ends count; weekday 0 is Sunday. */
+/** `GET /rooms/:id/prices/version`. It differs whenever any price of the room does. */
+export type PricesVersion = { version: string };
+
+/**
+ * `POST /rooms/:id/prices/fill` → `{days}`, sent with the `PricesVersion` that the editor saw.
+ * Both ends count; weekday 0 is Sunday.
+ */
 export type PriceFill = {
   from: CityDate;
   until: CityDate;

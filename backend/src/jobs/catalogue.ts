@@ -1,4 +1,5 @@
-import { addDays, cityDate } from "@lhf/domain/cityTime";
+import { addDays, cityDate, MINUTE_MS } from "@lhf/domain/cityTime";
+import { sweepPhotos } from "../services/editor/photoSweep";
 import type { Job } from "./scheduler";
 
 const DAYS_HELD_AHEAD = 60;
@@ -23,4 +24,10 @@ export const holdPricesAhead: Job = {
       await current.pricesOn(addDays(today, day));
     }
   },
+};
+
+export const deleteUnusedPhotos: Job = {
+  name: "delete unused photos",
+  everyMs: 10 * MINUTE_MS,
+  run: (context) => sweepPhotos(context, Date.now()),
 };

@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from "@lhf/domain/cityTime";
 import { sql } from "drizzle-orm";
-import { followCatalogue, holdPricesAhead } from "./catalogue";
+import { deleteUnusedPhotos, followCatalogue, holdPricesAhead } from "./catalogue";
 import { forgetExpired } from "./forgetExpired";
 import type { Job } from "./scheduler";
 
@@ -24,6 +24,7 @@ export const JOBS: Job[] = [
       context.catalogue.current.demo && (await import("../demo/seed")).topUpDemoPrices(context),
   },
   forgetExpired,
+  deleteUnusedPhotos,
   onEmbedded("checkpoint", 5 * MINUTE_MS),
   onEmbedded("vacuum analyze", HOUR_MS),
 ];

@@ -1,7 +1,7 @@
 import type { CityDate, Desire, RatingSummary, Room, Venue } from "@lhf/domain/catalogue";
 import { DESIRE_KINDS } from "@lhf/domain/catalogue";
 import { photoUrl } from "@lhf/domain/photos";
-import { eq, getTableColumns, gte, sql } from "drizzle-orm";
+import { eq, getTableColumns, gte, inArray, sql } from "drizzle-orm";
 import type { Database } from "../db/database";
 import { desires, installation, photos, prices, rooms, venues } from "../db/schema/catalogue";
 
@@ -40,15 +40,16 @@ export const venueOfRow = ({
 }: typeof venues.$inferSelect): Venue =>
   phoneForVenue === null ? venue : { ...venue, phoneForVenue };
 
-export const readVenues = async (db: Database) =>
+export const readVenues = async (db: Database, only?: string[]) =>
   (
     await db
       .select()
       .from(venues)
+      .where(only && inArray(venues.id, only))
       .orderBy(sql`${venues.id} collate "C"`)
   ).map(venueOfRow);
 
-export async function readRooms(db: Database): Promise<UnpricedRoom[]> {
+export async function readRooms(db: Database, only?: string[]): Promise<UnpricedRoom[]> {
   const rows = await db
     .select({
       id: rooms.id,
@@ -64,6 +65,7 @@ export async function readRooms(db: Database): Promise<UnpricedRoom[]> {
     })
     .from(rooms)
     .leftJoin(photos, eq(photos.id, sql`${rooms.photoIds}[1]`))
+    .where(only && inArray(rooms.id, only))
     .orderBy(sql`${rooms.id} collate "C"`);
   return rows.map((row) => ({
     ...row,
@@ -92,3 +94,6 @@ export async function readPricesOn(db: Database, date: CityDate): Promise<PriceO
     .where(eq(prices.date, date));
   return row!.all ?? [];
 }
+
+export const readPricesOfRooms = (db: Database, roomIds: string[]) =>
+  db.select().from(prices).where(inArray(prices.roomId, roomIds));

@@ -92,7 +92,14 @@ export async function setDemo(db: Database, demo: boolean) {
     .set({ demo, catalogueVersion: sql`${installation.catalogueVersion} + 1` });
 }
 
-/** Makes other catalogue writers wait for this transaction, so that what it reads stays true. */
+/**
+ * Makes other catalogue writers wait for this transaction, so that what it reads stays true.
+ * Gives the catalogue's version.
+ */
 export async function lockCatalogue(tx: Database) {
-  await tx.select({ id: installation.id }).from(installation).for("update");
+  const [row] = await tx
+    .select({ version: installation.catalogueVersion })
+    .from(installation)
+    .for("update");
+  return row!.version;
 }

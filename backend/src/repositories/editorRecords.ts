@@ -1,7 +1,8 @@
+import { hash } from "node:crypto";
 import type { CityDate } from "@lhf/domain/catalogue";
-import { addDays } from "@lhf/domain/cityTime";
 import type { DatedPrice, EditorDesire, EditorRoom, EditorVenue } from "@lhf/domain/editorApi";
-import { and, between, eq, inArray, like, notInArray, sql } from "drizzle-orm";
+import { and, between, eq, getTableColumns, inArray, like, notInArray, sql } from "drizzle-orm";
+import type { PgColumn } from "drizzle-orm/pg-core";
 import type { Database } from "../db/database";
 import { desires, photos, prices, rooms, venues } from "../db/schema/catalogue";
 
@@ -33,6 +34,18 @@ export const countPhotos = (db: Database, ids: string[]) =>
 const TABLES = { venues, rooms, desires };
 export type RecordTable = keyof typeof TABLES;
 
+/** The id of a record that has all of these values. */
+export async function findIdWith(db: Database, name: RecordTable, values: object) {
+  const table = TABLES[name];
+  const columns: Record<string, PgColumn> = getTableColumns(table);
+  const [row] = await db
+    .select({ id: table.id })
+    .from(table)
+    .where(and(...Object.entries(values).map(([field, value]) => eq(columns[field]!, value))))
+    .limit(1);
+  return row?.id;
+}
+
 /** In lower case. `stem` is a slug, so it holds no wildcard. */
 export async function idsStartingWith(db: Database, name: RecordTable, stem: string) {
   const id = sql<string>`lower(${TABLES[name].id})`;
@@ -61,36 +74,12 @@ export const readPricesOfOtherStays = (db: Database, roomId: string, stayHours: 
     .from(prices)
     .where(and(eq(prices.roomId, roomId), notInArray(prices.stayHours, stayHours)));
 
-/** Bit n of `days` is set when the stay has a price n days after the first. */
-export type PricedDays = [roomId: string, stayHours: number, days: number];
-
-export async function readPricedDays(
-  db: Database,
-  first: CityDate,
-  daysAhead: number,
-  roomId?: string,
-): Promise<PricedDays[]> {
-  const stays = db
-    .select({
-      roomId: prices.roomId,
-      stayHours: prices.stayHours,
-      days: sql<number>`bit_or(1 << (${prices.date} - ${first}::date))`.as("days"),
-    })
-    .from(prices)
-    .where(
-      and(
-        between(prices.date, first, addDays(first, daysAhead)),
-        roomId ? eq(prices.roomId, roomId) : undefined,
-      ),
-    )
-    .groupBy(prices.roomId, prices.stayHours)
-    .as("stays");
+export async function readPricesVersion(db: Database, roomId: string) {
+  const { date, stayHours, amountCents } = prices;
+  const each = sql`concat_ws(' ', ${date}, ${stayHours}, ${amountCents})`;
   const [row] = await db
-    .select({
-      all: sql<
-        PricedDays[] | null
-      >`json_agg(json_build_array(${stays.roomId}, ${stays.stayHours}, ${stays.days}))`,
-    })
-    .from(stays);
-  return row!.all ?? [];
+    .select({ all: sql<string | null>`string_agg(${each}, ',' order by ${date}, ${stayHours})` })
+    .from(prices)
+    .where(eq(prices.roomId, roomId));
+  return hash("sha1", row!.all ?? "", "base64url");
 }

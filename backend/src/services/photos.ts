@@ -13,6 +13,9 @@ export const photosDir = (dataDir: string) => path.join(dataDir, "photos");
 export const photoPath = (dataDir: string, photoId: string, size: PhotoSize = "full") =>
   path.join(photosDir(dataDir), path.basename(photoUrl(photoId, size)));
 
+export const photoPaths = (dataDir: string, photoId: string) =>
+  SIZES.map((size) => photoPath(dataDir, photoId, size));
+
 async function writeWhole(file: string, bytes: Buffer) {
   const draft = path.join(path.dirname(file), `.${randomUUID()}.tmp`);
   try {

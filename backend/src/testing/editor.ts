@@ -1,4 +1,5 @@
 import type { InjectOptions } from "fastify";
+import sharp from "sharp";
 import { afterAll, beforeAll, beforeEach, expect } from "vitest";
 import { addEditor } from "../repositories/accounts";
 import { readInstallation } from "../repositories/catalogueReads";
@@ -10,6 +11,19 @@ type Method = InjectOptions["method"];
 type Payload = InjectOptions["payload"];
 
 const EMAIL = "editor@example.com";
+
+/** A JPEG of one colour that carries a location. */
+export const plainPicture = (background: string) =>
+  sharp({ create: { width: 2000, height: 1000, channels: 3, background } })
+    .withExif({ IFD3: { GPSLatitudeRef: "N", GPSLatitude: "19/1 25/1 0/1" } })
+    .jpeg()
+    .toBuffer();
+
+export function photoForm(bytes: Buffer | string) {
+  const body = new FormData();
+  body.append("file", new Blob([Buffer.from(bytes)], { type: "image/jpeg" }), "room.jpg");
+  return body;
+}
 
 /** Gives each test of a file the fixture catalogue and an editor. Paths are under /api/v1/editor. */
 export function setUpEditor(options?: Parameters<typeof createTestApp>[0]) {

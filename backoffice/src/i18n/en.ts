@@ -133,6 +133,8 @@ export const en = {
     weekdays: "Weekdays",
     ofStay: "{{hours}} h (MXN)",
     fill: "Fill prices",
+    fillStaleHelp:
+      "Their prices are now shown below. Look them over, and fill again to replace them.",
     filled_one: "Filled {{count}} day",
     filled_other: "Filled {{count}} days",
     byDay: "Prices by day",

@@ -133,6 +133,8 @@ export const es: typeof en = {
     weekdays: "Días de la semana",
     ofStay: "{{hours}} h (MXN)",
     fill: "Llenar precios",
+    fillStaleHelp:
+      "Sus precios ya se muestran abajo. Revísalos y vuelve a llenar para reemplazarlos.",
     filled_one: "Se llenó {{count}} día",
     filled_other: "Se llenaron {{count}} días",
     byDay: "Precios por día",

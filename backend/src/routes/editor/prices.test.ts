@@ -11,6 +11,7 @@ const FILL = {
   until: "2027-05-08",
   weekdays: [5, 6],
   prices: [{ stayHours: 12, amountCents: 1500_00 }],
+  version: "",
 };
 const shownToday = async () => (await editor.asApp("/rooms/luna-neon")).room.prices;
 
@@ -49,15 +50,33 @@ describe("by day", () => {
 });
 
 describe("by range", () => {
+  const fill = async (changes = {}) =>
+    editor.send("POST", `${PRICES}/fill`, {
+      ...FILL,
+      ...(await editor.get(`${PRICES}/version`)),
+      ...changes,
+    });
+
+  test("is refused over prices that changed since they were seen, but may be repeated", async () => {
+    const seen = await editor.get(`${PRICES}/version`);
+    await editor.send("PATCH", PRICES, { edits: [EDIT] });
+    expect(await editor.refused("POST", `${PRICES}/fill`, { ...FILL, ...seen })).toMatchObject({
+      status: 409,
+      code: "stale",
+    });
+    const latest = await editor.get(`${PRICES}/version`);
+    expect([(await fill(latest)).status, (await fill(latest)).status]).toEqual([200, 200]);
+  });
+
   test("fills the chosen weekdays, both ends included", async () => {
-    expect((await editor.send("POST", `${PRICES}/fill`, FILL)).body).toEqual({ days: 3 });
+    expect((await fill()).body).toEqual({ days: 3 });
     expect(await editor.get(`${PRICES}?from=2027-04-01&until=2027-12-31`)).toEqual(
       ["2027-05-01", "2027-05-07", "2027-05-08"].map((date) => ({ date, ...FILL.prices[0] })),
     );
   });
 
   test("replaces the named stay's prices and leaves the other's", async () => {
-    await editor.send("POST", `${PRICES}/fill`, { ...FILL, from: TODAY, weekdays: [1] });
+    await fill({ from: TODAY, weekdays: [1] });
     expect(await shownToday()).toEqual([{ stayHours: 4, amountCents: 700_00 }, FILL.prices[0]]);
   });
 

@@ -1,7 +1,7 @@
 import { CATALOGUE_LIMITS } from "@lhf/domain/catalogueRules";
-import { MAX_PRICE_EDITS } from "@lhf/domain/editorApi";
+import { MAX_PRICE_EDITS, type PricesVersion } from "@lhf/domain/editorApi";
 import { z } from "zod";
-import { findRoom, readRoomPrices } from "../../repositories/editorRecords";
+import { findRoom, readPricesVersion, readRoomPrices } from "../../repositories/editorRecords";
 import { editPrices, fillPrices } from "../../services/editor/prices";
 import { existing } from "../../services/editor/refusals";
 import type { Routes } from "../api";
@@ -22,6 +22,7 @@ const fill = period.extend({
   prices: z
     .array(z.object({ stayHours: z.int(), amountCents: z.int() }))
     .max(CATALOGUE_LIMITS.staysPerRoom),
+  version: z.string(),
 });
 
 export const editorPriceRoutes: Routes = (api, context) => {
@@ -31,6 +32,15 @@ export const editorPriceRoutes: Routes = (api, context) => {
     async (request) => {
       const room = existing(await findRoom(context.db, request.params.id));
       return readRoomPrices(context.db, room.id, request.query.from, request.query.until);
+    },
+  );
+
+  api.get(
+    `${URL}/version`,
+    { schema: { tags, summary: "The version of a room's prices, which a fill names", params } },
+    async (request): Promise<PricesVersion> => {
+      const room = existing(await findRoom(context.db, request.params.id));
+      return { version: await readPricesVersion(context.db, room.id) };
     },
   );
 

@@ -5,7 +5,7 @@ import sharp from "sharp";
 import { describe, expect, test } from "vitest";
 import { setDemo, upsertRooms } from "../../repositories/catalogueWrites";
 import { MAX_PHOTO_BYTES } from "../../services/photos";
-import { setUpEditor } from "../../testing/editor";
+import { photoForm, plainPicture, setUpEditor } from "../../testing/editor";
 
 const editor = setUpEditor();
 
@@ -62,12 +62,28 @@ describe("adding", () => {
     );
     await fc.assert(
       fc.asyncProperty(names, async (name) => {
-        const { id } = (await editor.send("POST", "/venues", { ...VENUE, name })).body;
+        const { id } = (
+          await editor.send("POST", "/venues", { ...VENUE, name, lat: 19.3 + ids.size / 1000 })
+        ).body;
         expect(isCatalogueId(id ?? "") && !ids.has(id)).toBe(true);
         ids.add(id);
       }),
       { seed: 7, numRuns: 40 },
     );
+  });
+
+  test.each([
+    ["/venues", VENUE, { addressText: "Tlalpan 2" }, "name"],
+    ["/rooms", ROOM, { active: false }, "name"],
+    ["/desires", DESIRE, { order: 10 }, "label"],
+  ])("a retry at %s adds no second record", async (path, record, change, field) => {
+    const typed = { ...record, [field]: ` ${record[field]} ` };
+    const first = await editor.send("POST", path, typed);
+    expect(first.status).toBe(201);
+    expect(await editor.send("POST", path, typed)).toEqual(first);
+    expect((await editor.refused("POST", path, { ...typed, ...change })).fields).toEqual({
+      [field]: "repeated",
+    });
   });
 
   test("no venue joins the demo, though its own can be edited", async () => {
@@ -84,7 +100,7 @@ describe("adding", () => {
     const missing = MAX_ROOMS - (await editor.get("/rooms")).total;
     await upsertRooms(
       editor.backend.db,
-      Array.from({ length: missing }, (_, at) => ({ ...ROOM, id: `filler-${at}` })),
+      Array.from({ length: missing }, (_, at) => ({ ...ROOM, id: `filler-${at}`, name: "Filler" })),
     );
     expect(await editor.refused("POST", "/rooms", ROOM)).toMatchObject({ code: "catalogue_full" });
   });
@@ -158,6 +174,8 @@ describe("editing", () => {
     const [won, lost] = saves.sort((a, b) => a.status - b.status);
     expect([won.status, lost.status, lost.body.code]).toEqual([200, 409, "stale"]);
     expect(await editor.get(path)).toEqual(won.body);
+    const retry = await editor.send("PUT", path, { ...loaded, [field]: won.body[field] });
+    expect(retry).toEqual(won);
   });
 
   test("a room is deactivated, never deleted", async () => {
@@ -178,18 +196,8 @@ describe("editing", () => {
 });
 
 describe("photos", () => {
-  const picture = (background) =>
-    sharp({ create: { width: 2000, height: 1000, channels: 3, background } })
-      .withExif({ IFD3: { GPSLatitudeRef: "N", GPSLatitude: "19/1 25/1 0/1" } })
-      .jpeg()
-      .toBuffer();
-  const form = (bytes) => {
-    const body = new FormData();
-    body.append("file", new Blob([bytes], { type: "image/jpeg" }), "room.jpg");
-    return body;
-  };
   const upload = async (colour) =>
-    (await editor.send("POST", "/photos", form(await picture(colour)))).body.id;
+    (await editor.send("POST", "/photos", photoForm(await plainPicture(colour)))).body.id;
 
   test("are shown in the saved order, resized and without their location", async () => {
     const [red, blue] = [await upload("red"), await upload("blue")];
@@ -203,10 +211,10 @@ describe("photos", () => {
   });
 
   test.each([
-    ["a non-image", () => form("not a picture"), 415, "photo_not_an_image"],
+    ["a non-image", () => photoForm("not a picture"), 415, "photo_not_an_image"],
     [
       "a file past the limit",
-      () => form(Buffer.alloc(MAX_PHOTO_BYTES + 1)),
+      () => photoForm(Buffer.alloc(MAX_PHOTO_BYTES + 1)),
       413,
       "photo_too_large",
     ],

@@ -42,11 +42,11 @@ export class Catalogue {
 
   private async catchUp() {
     const { catalogueVersion, oldestOpenTransaction } = await readInstallation(this.db);
-    if (catalogueVersion === this.current.version) await this.patchRatings();
-    else {
-      this.current = await loadSnapshot(this.db);
+    if (catalogueVersion !== this.current.version) {
+      if (!(await this.current.followEdits())) this.current = await loadSnapshot(this.db);
       this.revision++;
     }
+    await this.patchRatings();
     this.ratingsSeenBefore = oldestOpenTransaction;
   }
 

@@ -29,12 +29,13 @@ export async function findRooms(
 }
 
 export async function findRoom(snapshot: Snapshot, id: string, date: CityDate): Promise<RoomOnDay> {
+  const prices = await snapshot.pricesOn(date);
   const room = snapshot.rooms.get(id);
   if (!room) throw new AppError(404, "not_found", "There is no such room.");
   return {
     date,
     demo: snapshot.demo,
     venue: snapshot.venues.get(room.venueId)!,
-    room: snapshot.withPrices(room, await snapshot.pricesOn(date)),
+    room: snapshot.withPrices(room, prices),
   };
 }

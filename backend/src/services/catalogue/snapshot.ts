@@ -1,78 +1,89 @@
 import type { CityDate, Desire, Room, Venue } from "@lhf/domain/catalogue";
 import { indexRooms, type RoomIndex } from "@lhf/domain/matching";
-import { LRUCache } from "lru-cache";
 import type { Database } from "../../db/database";
 import * as stored from "../../repositories/catalogueReads";
+import { readEditsSince } from "../../repositories/recentEdits";
+import { PriceBook, type DayPrices } from "./priceBook";
 
-const DAYS_KEPT = 200;
-const NO_PRICE = -1;
+const ONE_MOMENT = { isolationLevel: "repeatable read", accessMode: "read only" } as const;
 
-/** Amounts in cents, one slot for each stay of each room. */
-export type DayPrices = Int32Array;
+const inIdOrder = <Row extends { id: string }>(rows: Map<string, Row>) =>
+  [...rows.values()].sort((a, b) => (a.id < b.id ? -1 : 1));
 
-/** One version of the catalogue. Only its ratings change; its rooms' own `prices` are empty. */
+/**
+ * The catalogue at `version`; its rooms' own `prices` are empty. A rating changes a room in place,
+ * and an editor's save replaces the record's object.
+ */
 export class Snapshot {
-  readonly venues: Map<string, Venue>;
-  readonly rooms: Map<string, Room>;
-  readonly index: RoomIndex;
-  private readonly firstSlot = new Map<string, number>();
-  private slots = 0;
-
-  private readonly days = new LRUCache<CityDate, DayPrices>({
-    max: DAYS_KEPT,
-    ignoreFetchAbort: true,
-    fetchMethod: async (date) => this.pack(await stored.readPricesOn(this.db, date)),
-  });
+  readonly venues = new Map<string, Venue>();
+  readonly rooms = new Map<string, Room>();
+  private readonly prices: PriceBook;
+  private builtIndex?: RoomIndex;
 
   constructor(
     private readonly db: Database,
-    readonly version: number,
+    public version: number,
     readonly demo: boolean,
-    readonly desires: Desire[],
+    public desires: Desire[],
     venues: Venue[],
-    unpriced: stored.UnpricedRoom[],
+    rooms: stored.UnpricedRoom[],
   ) {
-    const rooms = unpriced.map((room): Room => ({ ...room, prices: [] }));
-    this.venues = new Map(venues.map((venue) => [venue.id, venue]));
-    this.rooms = new Map(rooms.map((room) => [room.id, room]));
-    this.index = indexRooms({ venues, rooms });
-    for (const room of rooms) {
-      this.firstSlot.set(room.id, this.slots);
-      this.slots += room.stayOptions.length;
-    }
+    this.hold(venues, rooms);
+    this.prices = new PriceBook(db, rooms);
+  }
+
+  get index(): RoomIndex {
+    return (this.builtIndex ??= indexRooms({
+      venues: inIdOrder(this.venues),
+      rooms: inIdOrder(this.rooms),
+    }));
   }
 
   pricesOn(date: CityDate): Promise<DayPrices> {
-    return this.days.forceFetch(date);
+    return this.prices.on(date);
   }
 
   withPrices(room: Room, day: DayPrices): Room {
-    const first = this.firstSlot.get(room.id)!;
-    const prices = room.stayOptions
-      .map((stay, at) => ({ stayHours: stay.hours, amountCents: day[first + at]! }))
-      .filter((price) => price.amountCents !== NO_PRICE);
-    return { ...room, prices };
+    return { ...room, prices: day(room) };
   }
 
-  /** A price for a stay that the room no longer offers is left out. */
-  private pack(prices: stored.PriceOfDay[]): DayPrices {
-    const day = new Int32Array(this.slots).fill(NO_PRICE);
-    for (const [roomId, hours, amountCents] of prices) {
-      const at =
-        this.rooms.get(roomId)?.stayOptions.findIndex((stay) => stay.hours === hours) ?? -1;
-      if (at >= 0) day[this.firstSlot.get(roomId)! + at] = amountCents;
-    }
-    return day;
+  /** Reads just the records that editors have saved since. False if that would not be enough. */
+  async followEdits(): Promise<boolean> {
+    if (this.prices.isDueForReload) return false;
+    const fresh = await this.db.transaction(async (tx) => {
+      const edits = await readEditsSince(tx, this.version);
+      if (!edits) return undefined;
+      const idsIn = (table: string) =>
+        edits.records.filter((record) => record.table === table).map(({ id }) => id);
+      const [venueIds, roomIds] = [idsIn("venues"), idsIn("rooms")];
+      return {
+        version: edits.version,
+        desires: idsIn("desires").length > 0 ? await stored.readDesires(tx) : this.desires,
+        venues: venueIds.length > 0 ? await stored.readVenues(tx, venueIds) : [],
+        rooms: roomIds.length > 0 ? await stored.readRooms(tx, roomIds) : [],
+        prices: roomIds.length > 0 ? await stored.readPricesOfRooms(tx, roomIds) : [],
+      };
+    }, ONE_MOMENT);
+    if (!fresh) return false;
+
+    this.version = fresh.version;
+    this.desires = fresh.desires;
+    this.hold(fresh.venues, fresh.rooms);
+    this.prices.replace(fresh.rooms, fresh.prices);
+    return true;
+  }
+
+  private hold(venues: Venue[], rooms: stored.UnpricedRoom[]) {
+    for (const venue of venues) this.venues.set(venue.id, venue);
+    for (const room of rooms) this.rooms.set(room.id, { ...room, prices: [] });
+    this.builtIndex = undefined;
   }
 }
 
 export const loadSnapshot = (db: Database) =>
-  db.transaction(
-    async (tx) => {
-      const { catalogueVersion, demo } = await stored.readInstallation(tx);
-      const desires = await stored.readDesires(tx);
-      const venues = await stored.readVenues(tx);
-      return new Snapshot(db, catalogueVersion, demo, desires, venues, await stored.readRooms(tx));
-    },
-    { isolationLevel: "repeatable read", accessMode: "read only" },
-  );
+  db.transaction(async (tx) => {
+    const { catalogueVersion, demo } = await stored.readInstallation(tx);
+    const desires = await stored.readDesires(tx);
+    const venues = await stored.readVenues(tx);
+    return new Snapshot(db, catalogueVersion, demo, desires, venues, await stored.readRooms(tx));
+  }, ONE_MOMENT);

@@ -1,16 +1,30 @@
+/** Finding the wanted amounts already there is no conflict, so a repeated request succeeds. */
+import type { CityDate } from "@lhf/domain/catalogue";
 import { fillRange } from "@lhf/domain/dateRange";
-import type { PriceEdit, PriceFill } from "@lhf/domain/editorApi";
+import type { PriceEdit, PriceFill, PricesVersion } from "@lhf/domain/editorApi";
 import { centsProblem, fillProblems, problemsOfEach } from "@lhf/domain/editorRules";
 import type { Context } from "../../context";
 import type { Database } from "../../db/database";
 import { deletePrices, upsertPrices } from "../../repositories/catalogueWrites";
-import { findRoom, readRoomPrices } from "../../repositories/editorRecords";
+import { findRoom, readPricesVersion, readRoomPrices } from "../../repositories/editorRecords";
 import { editCatalogue } from "./editCatalogue";
 import { existing, refusal, refuseProblems } from "./refusals";
 
 type Cell = { stayHours: number; date?: string };
 
 const keyOf = ({ date, stayHours }: Cell) => `${date} ${stayHours}`;
+
+const editPricesOf = <Result>(
+  context: Context,
+  id: string,
+  edit: (tx: Database) => Promise<Result>,
+) => editCatalogue(context, edit, () => ({ table: "rooms", id }));
+
+/** By `keyOf`, from the first of `dates` to the last. */
+async function storedAmounts(tx: Database, roomId: string, dates: CityDate[]) {
+  const stored = await readRoomPrices(tx, roomId, dates[0]!, dates.at(-1)!);
+  return new Map(stored.map((price) => [keyOf(price), price.amountCents]));
+}
 
 /** Every cell must name a stay of the room, and no two the same price. */
 async function checkCells(tx: Database, roomId: string, field: string, cells: Cell[]) {
@@ -38,12 +52,9 @@ export function editPrices(context: Context, roomId: string, edits: PriceEdit[])
         amountCents === null ? undefined : centsProblem(amountCents),
     })),
   );
-  return editCatalogue(context, async (tx) => {
+  return editPricesOf(context, roomId, async (tx) => {
     await checkCells(tx, roomId, "edits", edits);
-    const dates = edits.map((edit) => edit.date).sort();
-    const stored = await readRoomPrices(tx, roomId, dates[0]!, dates.at(-1)!);
-    const amounts = new Map(stored.map((price) => [keyOf(price), price.amountCents]));
-    // Finding the wanted amount already there is no conflict, so a repeated request succeeds.
+    const amounts = await storedAmounts(tx, roomId, edits.map((edit) => edit.date).sort());
     const isStale = (edit: PriceEdit) =>
       ![edit.was, edit.amountCents].includes(amounts.get(keyOf(edit)) ?? null);
     if (edits.some(isStale)) throw refusal("stale");
@@ -67,16 +78,18 @@ export function editPrices(context: Context, roomId: string, edits: PriceEdit[])
   });
 }
 
-export function fillPrices(context: Context, roomId: string, fill: PriceFill) {
+export function fillPrices(context: Context, roomId: string, fill: PriceFill & PricesVersion) {
   refuseProblems(fillProblems(fill));
   const range = fillRange(fill);
   const dates = "dates" in range ? range.dates : [];
-  return editCatalogue(context, async (tx) => {
+  const rows = dates.flatMap((date) => fill.prices.map((price) => ({ ...price, roomId, date })));
+  return editPricesOf(context, roomId, async (tx) => {
     await checkCells(tx, roomId, "prices", fill.prices);
-    await upsertPrices(
-      tx,
-      dates.flatMap((date) => fill.prices.map((price) => ({ ...price, roomId, date }))),
-    );
+    if ((await readPricesVersion(tx, roomId)) !== fill.version) {
+      const amounts = await storedAmounts(tx, roomId, dates);
+      if (rows.some((row) => amounts.get(keyOf(row)) !== row.amountCents)) throw refusal("stale");
+    }
+    await upsertPrices(tx, rows);
     return { days: dates.length };
   });
 }

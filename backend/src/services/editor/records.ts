@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from "node:util";
 import { MAX_ROOMS } from "@lhf/domain/catalogue";
 import { CATALOGUE_LIMITS, slugOf } from "@lhf/domain/catalogueRules";
 import type { DesireInput, RoomInput, Stored, VenueInput, Versioned } from "@lhf/domain/editorApi";
@@ -8,6 +9,7 @@ import {
   tidyRoom,
   tidyVenue,
   venueProblems,
+  type Problems,
 } from "@lhf/domain/editorRules";
 import type { Context } from "../../context";
 import type { Database } from "../../db/database";
@@ -27,7 +29,11 @@ export type RecordKind<Input> = {
   find: (db: Database, id: string) => Promise<Stored<Input> | undefined>;
   /** What a new record's id is made from. */
   nameOf: (input: Input) => string;
-  /** Checks and writes. `previous` is absent for a new record. */
+  problems: (input: Input) => Problems;
+  tidy: (input: Input) => Input;
+  /** The values by which people tell one record from another. The first is the one they type. */
+  identity: (input: Input) => Partial<Input>;
+  /** Checks tidy input against what is stored, and writes it. `previous` is absent for a new record. */
   write: (tx: Database, id: string, input: Input, previous?: Stored<Input>) => Promise<void>;
 };
 
@@ -35,10 +41,11 @@ export const VENUES: RecordKind<VenueInput> = {
   table: "venues",
   find: stored.findVenue,
   nameOf: (venue) => venue.name,
-  async write(tx, id, input, previous) {
+  problems: venueProblems,
+  tidy: tidyVenue,
+  identity: ({ name, lat, lon }) => ({ name, lat, lon }),
+  async write(tx, id, venue, previous) {
     if (!previous && (await readInstallation(tx)).demo) throw refusal("demo_loaded");
-    refuseProblems(venueProblems(input));
-    const venue = tidyVenue(input);
     await upsertVenues(tx, [{ ...venue, id, phoneForVenue: venue.phoneForVenue || undefined }]);
   },
 };
@@ -47,9 +54,10 @@ export const ROOMS: RecordKind<RoomInput & { allowClear?: boolean }> = {
   table: "rooms",
   find: stored.findRoom,
   nameOf: (room) => `${room.venueId} ${room.name}`,
-  async write(tx, id, { allowClear, ...input }, previous) {
-    refuseProblems(roomProblems(input));
-    const room = tidyRoom(input);
+  problems: roomProblems,
+  tidy: tidyRoom,
+  identity: ({ name, venueId }) => ({ name, venueId }),
+  async write(tx, id, { allowClear, ...room }, previous) {
     const desires = await stored.listDesires(tx);
     const desireProblem = (ids: string[], kind: string) =>
       ids.every((one) => desires.some((desire) => desire.id === one && desire.kind === kind))
@@ -81,10 +89,12 @@ export const DESIRES: RecordKind<DesireInput> = {
   table: "desires",
   find: stored.findDesire,
   nameOf: (desire) => desire.label,
-  async write(tx, id, input, previous) {
-    const isKindAllowed = previous ? input.kind === previous.kind : input.kind !== "zone";
-    refuseProblems({ ...desireProblems(input), kind: isKindAllowed ? undefined : "fixed_desire" });
-    const desire = tidyDesire(input);
+  problems: desireProblems,
+  tidy: tidyDesire,
+  identity: ({ label }) => ({ label }),
+  async write(tx, id, desire, previous) {
+    const isKindAllowed = previous ? desire.kind === previous.kind : desire.kind !== "zone";
+    refuseProblems({ kind: isKindAllowed ? undefined : "fixed_desire" });
     // Sheets name a desire by its id or either label, so none of them may point at two.
     const others = (await stored.listDesires(tx)).filter((other) => other.id !== id);
     const taken = new Set(
@@ -109,22 +119,51 @@ async function freeId(tx: Database, table: stored.RecordTable, name: string) {
   return id;
 }
 
-export const createRecord = <Input>(context: Context, kind: RecordKind<Input>, input: Input) =>
-  editCatalogue(context, async (tx) => {
+/** A request that asks for what is stored already is a retry whose first answer was lost. */
+function isSavedAlready<Input>(input: Input, { id, version, ...saved }: Stored<Input>) {
+  return Object.entries(saved).every(([field, value]) =>
+    isDeepStrictEqual(input[field as keyof Input], value),
+  );
+}
+
+/** `save` gives the record's id. */
+function saveRecord<Input>(
+  context: Context,
+  kind: RecordKind<Input>,
+  typed: Input,
+  save: (tx: Database, input: Input) => Promise<string>,
+) {
+  refuseProblems(kind.problems(typed));
+  return editCatalogue(
+    context,
+    async (tx) => existing(await kind.find(tx, await save(tx, kind.tidy(typed)))),
+    ({ id }) => ({ table: kind.table, id }),
+  );
+}
+
+export const createRecord = <Input>(context: Context, kind: RecordKind<Input>, typed: Input) =>
+  saveRecord(context, kind, typed, async (tx, input) => {
+    const identity = kind.identity(input);
+    const twinId = await stored.findIdWith(tx, kind.table, identity);
+    if (twinId) {
+      if (isSavedAlready(input, existing(await kind.find(tx, twinId)))) return twinId;
+      refuseProblems({ [Object.keys(identity)[0]!]: "repeated" });
+    }
     const id = await freeId(tx, kind.table, kind.nameOf(input));
     await kind.write(tx, id, input);
-    return existing(await kind.find(tx, id));
+    return id;
   });
 
 export const updateRecord = <Input>(
   context: Context,
   kind: RecordKind<Input>,
   id: string,
-  input: Input & Versioned,
+  typed: Input & Versioned,
 ) =>
-  editCatalogue(context, async (tx) => {
+  saveRecord<Input>(context, kind, typed, async (tx, input) => {
     const previous = existing(await kind.find(tx, id));
-    if (previous.version !== input.version) throw refusal("stale");
+    if (isSavedAlready(input, previous)) return id;
+    if (previous.version !== typed.version) throw refusal("stale");
     await kind.write(tx, id, input, previous);
-    return existing(await kind.find(tx, id));
+    return id;
   });

@@ -1,18 +1,20 @@
 import { addDays } from "@lhf/domain/cityTime";
 import type { EditorRoom, PriceFill } from "@lhf/domain/editorApi";
 import { fillProblems, problemsOfEach } from "@lhf/domain/editorRules";
-import { useMutation, useQueryClient } from "@tanstack/react-query";
+import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import { CalendarRange } from "lucide-react";
 import { FormProvider } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { toast } from "sonner";
-import { fillPrices } from "@/api/prices";
+import { hasCode } from "@/api/client";
+import { fillPrices, pricesVersionQuery } from "@/api/prices";
 import { ChipsField } from "@/components/forms/ChipsField";
 import { TextField } from "@/components/forms/TextField";
 import { useUnsavedChanges } from "@/components/shell/LeaveGuardProvider";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { ErrorNotice } from "@/components/ui/ErrorNotice";
+import { Notice } from "@/components/ui/Notice";
 import { useCheckedForm } from "@/hooks/useCheckedForm";
 import { useLocale, WEEKDAYS } from "@/hooks/useLocale";
 import { useOverview } from "@/hooks/useOverview";
@@ -64,14 +66,18 @@ export function PriceFillForm({ room }: PriceFillFormProps) {
   );
   useUnsavedChanges(form.formState.isDirty);
 
+  const seen = pricesVersionQuery(room.id);
+  useQuery(seen);
   const filling = useMutation({
-    mutationFn: (values: FillValues) => fillPrices(room.id, toFill(values)),
+    mutationFn: async (values: FillValues) =>
+      fillPrices(room.id, { ...toFill(values), ...(await queryClient.fetchQuery(seen)) }),
     onSuccess: ({ days }, sent) => {
       form.reset(sent, { keepValues: true });
       toast.success(t("prices.filled", { count: days }));
       return queryClient.invalidateQueries();
     },
-    onError: showRefusal,
+    onError: (error) =>
+      hasCode(error, "stale") ? queryClient.invalidateQueries() : showRefusal(error),
   });
 
   return (
@@ -106,7 +112,14 @@ export function PriceFillForm({ room }: PriceFillFormProps) {
               {t("prices.fill")}
             </Button>
           </div>
-          <ErrorNotice error={filling.error} />
+          {hasCode(filling.error, "stale") ? (
+            <Notice tone="danger">
+              <p className="font-semibold">{t("errors.stale")}</p>
+              <p>{t("prices.fillStaleHelp")}</p>
+            </Notice>
+          ) : (
+            <ErrorNotice error={filling.error} />
+          )}
         </form>
       </FormProvider>
     </Card>
