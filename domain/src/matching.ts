@@ -1,59 +1,60 @@
-import type { DayCatalogue, Room, Venue } from "./catalogue";
+import { TypedFastBitSet } from "typedfastbitset/lib/TypedFastBitSet.js";
+import { ZONES, type DayCatalogue, type Room, type Venue } from "./catalogue";
 import { isZone } from "./desires";
 
 export type Listing = { room: Room; venue: Venue };
 
-/** A day's active rooms, laid out so that a search is a pass over typed arrays. */
+/** Some of an index's listings, by position. Those that an index holds must not be changed. */
+export type RoomSet = TypedFastBitSet;
+
+/** A day's active rooms as sets, so that matching works on 32 rooms at a time. */
 export type RoomIndex = {
   listings: Listing[];
-  venues: Venue[];
-  /** The position in `venues` of each listing's venue. */
-  venueOf: Uint32Array;
-  /** For each mood and attraction, the positions of the listings that have it. */
-  holders: Map<string, number[]>;
+  all: RoomSet;
+  /** For each zone, and each mood and attraction in use, the listings that have it. */
+  holders: Map<string, RoomSet>;
 };
 
-export function indexRooms(day: Pick<DayCatalogue, "venues" | "rooms">): RoomIndex {
-  const { venues } = day;
-  const venuePositions = new Map(venues.map((venue, position) => [venue.id, position]));
-  const listings: Listing[] = [];
-  const venueOf: number[] = [];
-  const holders = new Map<string, number[]>();
-  for (const room of day.rooms) {
-    const venuePosition = venuePositions.get(room.venueId);
-    if (!room.active || venuePosition === undefined) continue;
-    for (const desire of new Set([...room.moods, ...room.attractions])) {
-      const positions = holders.get(desire);
-      if (positions) positions.push(listings.length);
-      else holders.set(desire, [listings.length]);
-    }
-    listings.push({ room, venue: venues[venuePosition]! });
-    venueOf.push(venuePosition);
-  }
-  return { listings, venues, venueOf: Uint32Array.from(venueOf), holders };
+export function setOf(positions: readonly number[]): RoomSet {
+  const set = new TypedFastBitSet(positions);
+  set.trim();
+  return set;
 }
 
-/** Moods and attractions match with AND: 1 for each listing that has all the chosen ones. */
-export function hasAllFeatures(index: RoomIndex, desires: readonly string[]): Uint8Array {
-  let matches = new Uint8Array(index.listings.length).fill(1);
+export function indexRooms(day: Pick<DayCatalogue, "venues" | "rooms">): RoomIndex {
+  const venues = new Map(day.venues.map((venue) => [venue.id, venue]));
+  const listings = day.rooms
+    .filter((room) => room.active && venues.has(room.venueId))
+    .map((room) => ({ room, venue: venues.get(room.venueId)! }));
+
+  const holders = new Map<string, RoomSet>(ZONES.map((zone) => [zone, setOf([])]));
+  listings.forEach(({ room, venue }, position) => {
+    for (const desire of room.moods.concat(room.attractions, venue.zone)) {
+      if (!holders.has(desire)) holders.set(desire, setOf([]));
+      holders.get(desire)!.add(position);
+    }
+  });
+  return { listings, all: setOf(listings.map((_, position) => position)), holders };
+}
+
+/** Moods and attractions match with AND. The set is new, and the caller's to change. */
+export function withAllFeatures(index: RoomIndex, desires: readonly string[]): RoomSet {
+  const matches = index.all.clone();
   for (const desire of desires) {
-    if (isZone(desire)) continue;
-    const narrowed = new Uint8Array(matches.length);
-    for (const position of index.holders.get(desire) ?? []) narrowed[position] = matches[position]!;
-    matches = narrowed;
+    if (!isZone(desire)) matches.intersection(index.holders.get(desire) ?? setOf([]));
   }
   return matches;
 }
 
-/** Zones match with OR: whether each venue is in a chosen one. No zone means any. */
-export function isInChosenZone(index: RoomIndex, desires: readonly string[]): boolean[] {
-  const zones = desires.filter(isZone);
-  return index.venues.map((venue) => zones.length === 0 || zones.includes(venue.zone));
+/** Zones match with OR. No zone means any. */
+export function inChosenZones(index: RoomIndex, desires: readonly string[]): RoomSet {
+  const zones = desires.filter(isZone).map((zone) => index.holders.get(zone)!);
+  return zones.length > 0 ? zones.reduce((some, zone) => some.new_union(zone)) : index.all;
 }
 
 /** The listings that match the desires, in catalogue order. */
-export function matchRooms(index: RoomIndex, desires: readonly string[]): Listing[] {
-  const hasFeatures = hasAllFeatures(index, desires);
-  const inZone = isInChosenZone(index, desires);
-  return index.listings.filter((_, at) => hasFeatures[at] && inZone[index.venueOf[at]!]);
-}
+export const matchRooms = (index: RoomIndex, desires: readonly string[]): Listing[] =>
+  withAllFeatures(index, desires)
+    .intersection(inChosenZones(index, desires))
+    .array()
+    .map((position) => index.listings[position]!);

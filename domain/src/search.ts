@@ -1,7 +1,6 @@
-import { ZONES } from "./catalogue";
+import { isZone } from "./desires";
 import { DISTANCE_LIMIT_KM, type Point } from "./distance";
-import { isOpenAt } from "./hours";
-import { hasAllFeatures, isInChosenZone, type Listing } from "./matching";
+import { inChosenZones, withAllFeatures, type Listing, type RoomSet } from "./matching";
 import type { SearchIndex } from "./searchIndex";
 
 /** `nearestOpen` is distance with the open venues first. */
@@ -34,73 +33,68 @@ export type SearchResult = {
 export const effectiveOrder = ({ order, origin }: Pick<SearchQuery, "order" | "origin">): Order =>
   origin || order === "price" ? order : "rating";
 
-function inOrder(index: SearchIndex, query: SearchQuery, isFound: Uint8Array): Listing[] {
-  const found: Listing[] = [];
-  const collect = (positions: number[]) => {
-    for (let at = 0; at < positions.length; at++) {
-      if (isFound[positions[at]!] === 1) found.push(index.listings[positions[at]!]!);
-    }
-  };
-  const order = effectiveOrder(query);
-  if (order === "price") collect(index.byPrice);
-  else if (order === "rating" || !query.origin) collect(index.byRating);
-  else {
-    const closed: number[] = [];
-    for (const venue of index.around(query.origin).nearestFirst) {
-      if (order === "nearestOpen" && !isOpenAt(index.venues[venue]!.openHours, query.now))
-        closed.push(venue);
-      else collect(index.byVenue[venue]!);
-    }
-    for (const venue of closed) collect(index.byVenue[venue]!);
+/** Writes every position and keeps only the wanted ones, which spares the processor a guess. */
+function pick({ listings }: SearchIndex, wanted: RoomSet, order: number[]) {
+  const { words } = wanted;
+  const positions = new Array<number>(wanted.size());
+  for (let next = 0, kept = 0; kept < positions.length; next++) {
+    const position = order[next]!;
+    positions[kept] = position;
+    kept += (words[position >>> 5]! >>> position) & 1;
   }
-  return found;
+  return positions.map((position) => listings[position]!);
+}
+
+/** How far the nearest of some rooms is, once the index's `skipped` nearest are passed over. */
+function nearestKm(
+  index: SearchIndex,
+  origin: Point,
+  among: RoomSet,
+  skipped = 0,
+): number | undefined {
+  const { byDistance, km } = index.around(origin);
+  let next = skipped;
+  while (next < byDistance.length && !among.has(byDistance[next]!)) next++;
+  return km[next];
+}
+
+function inOrder(index: SearchIndex, query: SearchQuery, found: RoomSet): Listing[] {
+  const order = effectiveOrder(query);
+  if (order === "price") return pick(index, found, index.byPrice());
+  if (order === "rating" || !query.origin) return pick(index, found, index.byRating());
+  const { byDistance } = index.around(query.origin);
+  if (order === "distance") return pick(index, found, byDistance);
+  const open = index.openAt(query.now);
+  return pick(index, found.new_intersection(open), byDistance).concat(
+    pick(index, found.new_difference(open), byDistance),
+  );
 }
 
 export function search(index: SearchIndex, query: SearchQuery): SearchResult {
-  const hasFeatures = hasAllFeatures(index, query.desires);
-  const inZone = isInChosenZone(index, query.desires);
-  const km = query.origin && index.around(query.origin).km;
-  const limitKm = query.limitKm ?? Infinity;
-  const maxCents = query.maxPriceCents ?? Infinity;
+  const { desires, origin, limitKm, maxPriceCents } = query;
+  const inAnyZone = withAllFeatures(index, desires);
+  if (query.openNow) inAnyZone.intersection(index.openAt(query.now));
+  if (maxPriceCents !== null) inAnyZone.intersection(index.pricedUpTo(maxPriceCents));
+  const found = inAnyZone.new_intersection(inChosenZones(index, desires));
 
-  const { venueOf, zoneOf, cents, featuresOf } = index;
-  const isOpen = query.openNow && index.venues.map((venue) => isOpenAt(venue.openHours, query.now));
-
-  const isFound = new Uint8Array(hasFeatures.length);
-  const zoneCounts = new Uint32Array(ZONES.length);
-  const featureCounts = new Uint32Array(index.features.length);
   const beyondLimit = { count: 0, nearestKm: Infinity };
-
-  for (let position = 0; position < hasFeatures.length; position++) {
-    if (hasFeatures[position] === 0 || cents[position]! > maxCents) continue;
-    const venue = venueOf[position]!;
-    if (isOpen && !isOpen[venue]) continue;
-    if (km && km[venue]! > limitKm) {
-      if (!inZone[venue]) continue;
-      beyondLimit.count++;
-      beyondLimit.nearestKm = Math.min(beyondLimit.nearestKm, km[venue]!);
-      continue;
-    }
-    zoneCounts[zoneOf[venue]!]!++;
-    if (!inZone[venue]) continue;
-    isFound[position] = 1;
-    const features = featuresOf[position]!;
-    for (let at = 0; at < features.length; at++) featureCounts[features[at]!]!++;
+  if (origin && limitKm !== null) {
+    const near = index.around(origin).within(limitKm);
+    beyondLimit.count = found.difference_size(near);
+    beyondLimit.nearestKm = nearestKm(index, origin, found, near.size()) ?? Infinity;
+    inAnyZone.intersection(near);
+    found.intersection(near);
   }
 
   const counts = new Map<string, number>();
-  index.features.forEach((feature, at) => counts.set(feature, featureCounts[at]!));
-  ZONES.forEach((zone, at) => counts.set(zone, zoneCounts[at]!));
-  return { listings: inOrder(index, query, isFound), counts, beyondLimit };
+  index.holders.forEach((holders, desire) =>
+    counts.set(desire, holders.intersection_size(isZone(desire) ? inAnyZone : found)),
+  );
+  return { listings: inOrder(index, query, found), counts, beyondLimit };
 }
 
-export function isOutsideCity(index: SearchIndex, origin: Point): boolean {
-  const { km, nearestFirst } = index.around(origin);
-  return nearestFirst.length > 0 && km[nearestFirst[0]!]! > DISTANCE_LIMIT_KM.max;
-}
+export const isOutsideCity = (index: SearchIndex, origin: Point): boolean =>
+  (nearestKm(index, origin, index.all) ?? 0) > DISTANCE_LIMIT_KM.max;
 
-export function closestOpenKm(index: SearchIndex, origin: Point, now: number): number | undefined {
-  const { km, nearestFirst } = index.around(origin);
-  const venue = nearestFirst.find((at) => isOpenAt(index.venues[at]!.openHours, now));
-  return venue === undefined ? undefined : km[venue];
-}
+export const closestOpenKm = (index: SearchIndex, origin: Point, now: number) =>
+  nearestKm(index, origin, index.openAt(now));

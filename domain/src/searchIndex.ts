@@ -1,65 +1,104 @@
-import { ZONES, type DayCatalogue } from "./catalogue";
+import type { DayCatalogue, Venue } from "./catalogue";
+import { minuteOfWeek } from "./cityTime";
 import { haversineKm, type Point } from "./distance";
-import { indexRooms, type RoomIndex } from "./matching";
+import { isOpenAt } from "./hours";
+import { indexRooms, type Listing, type RoomIndex, setOf, type RoomSet } from "./matching";
 import { headlinePrice } from "./price";
 
-/** Every venue's distance from one origin, and the venues' positions from nearest to farthest. */
-export type Surroundings = { km: Float64Array; nearestFirst: number[] };
+export type Surroundings = {
+  /** The listings from nearest to farthest: a venue's together, cheapest first. */
+  byDistance: number[];
+  /** The distance of each of those. */
+  km: number[];
+  within(limitKm: number): RoomSet;
+};
 
-/** A day's rooms with their orders worked out once, so that no search has to sort rooms. */
+/**
+ * A day's rooms with the orders and sets that searches share. Each is worked out when first asked
+ * for and then kept, so that no search sorts rooms and a start pays only for what it shows.
+ */
 export type SearchIndex = RoomIndex & {
-  /** Each listing's headline price; `Infinity` without one. */
-  cents: Float64Array;
-  byPrice: number[];
-  byRating: number[];
-  /** Each venue's listings, cheapest first. */
-  byVenue: number[][];
-  /** Each venue's zone, as a position in `ZONES`. */
-  zoneOf: Uint8Array;
-  /** Every mood and attraction, and each listing's own as positions among them. */
-  features: string[];
-  featuresOf: number[][];
+  byPrice(): number[];
+  byRating(): number[];
   around(origin: Point): Surroundings;
+  openAt(now: number): RoomSet;
+  pricedUpTo(cents: number): RoomSet;
 };
 
 // Subtraction would give NaN for two unpriced rooms.
 const ascending = <Value extends number | string>(a: Value, b: Value) =>
   a < b ? -1 : a > b ? 1 : 0;
 
-export function buildSearchIndex(day: Pick<DayCatalogue, "venues" | "rooms">): SearchIndex {
-  const index = indexRooms({ ...day, rooms: [...day.rooms].sort((a, b) => ascending(a.id, b.id)) });
-  const rooms = index.listings.map(({ room }) => room);
-  const cents = Float64Array.from(rooms, (room) => headlinePrice(room)?.amountCents ?? Infinity);
+/** Does the work again only when the input's key differs from the last one. */
+function keepingLatest<Output, Input = void>(
+  work: (input: Input) => Output,
+  keyOf = (input: Input): unknown => input,
+) {
+  let latest: { key: unknown; output: Output } | undefined;
+  return (input: Input) => {
+    const key = keyOf(input);
+    if (!latest || latest.key !== key) latest = { key, output: work(input) };
+    return latest.output;
+  };
+}
 
-  // Positions follow the ids, so they settle every tie.
-  const sorted = (compare: (a: number, b: number) => number) =>
-    rooms.map((_, position) => position).sort((a, b) => compare(a, b) || a - b);
-  const byPrice = sorted((a, b) => ascending(cents[a]!, cents[b]!));
-  const byRating = sorted(
-    (a, b) =>
-      rooms[b]!.ratingAvg - rooms[a]!.ratingAvg || rooms[b]!.ratingCount - rooms[a]!.ratingCount,
-  );
-  const byVenue = index.venues.map((): number[] => []);
-  for (const position of byPrice) byVenue[index.venueOf[position]!]!.push(position);
-
-  const zoneOf = Uint8Array.from(index.venues, (venue) => ZONES.indexOf(venue.zone));
-  const features = [...index.holders.keys()];
-  const featuresOf = rooms.map((): number[] => []);
-  features.forEach((feature, at) => {
-    for (const position of index.holders.get(feature)!) featuresOf[position]!.push(at);
+function positionsByVenue(listings: Listing[]) {
+  const groups = new Map<Venue, number[]>();
+  listings.forEach(({ venue }, position) => {
+    if (!groups.get(venue)?.push(position)) groups.set(venue, [position]);
   });
+  return Array.from(groups, ([venue, positions]) => ({ venue, positions }));
+}
 
-  let last: (Point & Surroundings) | undefined;
-  function around({ lat, lon }: Point): Surroundings {
-    if (last?.lat === lat && last.lon === lon) return last;
-    const km = Float64Array.from(index.venues, (venue) => haversineKm({ lat, lon }, venue));
-    const nearestFirst = index.venues
-      .map((_, position) => position)
-      .filter((position) => byVenue[position]!.length > 0)
-      .sort((a, b) => km[a]! - km[b]! || ascending(index.venues[a]!.id, index.venues[b]!.id));
-    last = { lat, lon, km, nearestFirst };
-    return last;
+export function buildSearchIndex(day: Pick<DayCatalogue, "venues" | "rooms">): SearchIndex {
+  // Positions follow the ids, so they settle every tie.
+  const index = indexRooms({ ...day, rooms: [...day.rooms].sort((a, b) => ascending(a.id, b.id)) });
+  const { listings, all } = index;
+
+  const cents = listings.map(({ room }) => headlinePrice(room)?.amountCents ?? Infinity);
+  const cheaperFirst = (a: number, b: number) => ascending(cents[a]!, cents[b]!) || a - b;
+  const venues = positionsByVenue(listings);
+  for (const { positions } of venues) positions.sort(cheaperFirst);
+
+  function byRating() {
+    const average = listings.map(({ room }) => room.ratingAvg);
+    const count = listings.map(({ room }) => room.ratingCount);
+    return all.array().sort((a, b) => average[b]! - average[a]! || count[b]! - count[a]! || a - b);
   }
 
-  return { ...index, cents, byPrice, byRating, byVenue, zoneOf, features, featuresOf, around };
+  function around(origin: Point): Surroundings {
+    const nearestFirst = venues
+      .map(({ venue, positions }) => ({ id: venue.id, positions, km: haversineKm(origin, venue) }))
+      .sort((a, b) => a.km - b.km || ascending(a.id, b.id));
+    const byDistance: number[] = [];
+    const km: number[] = [];
+    for (const venue of nearestFirst) {
+      for (const position of venue.positions) {
+        byDistance.push(position);
+        km.push(venue.km);
+      }
+    }
+    const circles = new Map<number, RoomSet>();
+    function within(limitKm: number) {
+      if (!circles.has(limitKm))
+        circles.set(limitKm, setOf(byDistance.filter((_, at) => km[at]! <= limitKm)));
+      return circles.get(limitKm)!;
+    }
+    return { byDistance, km, within };
+  }
+
+  const openAt = (now: number) =>
+    setOf(
+      venues.flatMap(({ venue, positions }) => (isOpenAt(venue.openHours, now) ? positions : [])),
+    );
+  const pricedUpTo = (top: number) => setOf(all.array().filter((at) => cents[at]! <= top));
+
+  return {
+    ...index,
+    byPrice: keepingLatest(() => all.array().sort(cheaperFirst)),
+    byRating: keepingLatest(byRating),
+    around: keepingLatest(around, ({ lat, lon }) => `${lat} ${lon}`),
+    openAt: keepingLatest(openAt, minuteOfWeek),
+    pricedUpTo: keepingLatest(pricedUpTo),
+  };
 }
