@@ -2,7 +2,14 @@ import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { DAY_MS, MINUTE_MS } from "./cityTime";
 import { AGENDA_STATES } from "./member";
-import { commentProblem, isStars, ratingGate, summariseRatings } from "./rating";
+import {
+  commentProblem,
+  isStars,
+  ratingGate,
+  summariseRatings,
+  unratedVisits,
+  visitInstant,
+} from "./rating";
 
 const now = Date.parse("2027-03-21T03:00:00Z");
 const entry = (state, fromNow) => ({ state, plannedAt: new Date(now + fromNow).toISOString() });
@@ -66,4 +73,33 @@ test("a comment holds 300 characters", () => {
 test("a spread gives count and average", () => {
   expect(summariseRatings([1, 0, 0, 1, 2])).toMatchObject({ ratingAvg: 3.75, ratingCount: 4 });
   expect(summariseRatings([0, 0, 0, 0, 0])).toMatchObject({ ratingAvg: 0, ratingCount: 0 });
+});
+
+describe("unrated visits", () => {
+  const updatedAt = new Date(now - DAY_MS).toISOString();
+  const roomId = fc.constantFrom("a", "b", "c", "d");
+  const visits = fc.array(
+    fc
+      .tuple(fc.constantFrom(...AGENDA_STATES), fc.integer({ min: -9, max: 9 }), roomId)
+      .map(([state, days, roomId]) => ({ ...entry(state, days * DAY_MS), roomId, updatedAt })),
+  );
+
+  test("are one for each unrated room whose gate is open, latest first", () => {
+    const property = fc.property(visits, fc.array(fc.record({ roomId })), (agenda, ratings) => {
+      const unrated = unratedVisits(agenda, ratings, now);
+      const expected = ["a", "b", "c", "d"].filter((id) => {
+        const inRoom = (record) => record.roomId === id;
+        return ratingGate(agenda.filter(inRoom), now).allowed && !ratings.some(inRoom);
+      });
+      expect(unrated.map((visit) => visit.roomId).sort()).toEqual(expected);
+      const instants = unrated.map(visitInstant);
+      expect(instants).toEqual([...instants].sort((a, b) => b - a));
+    });
+    fc.assert(property, { seed: 5 });
+  });
+
+  test("“I went” ahead of the planned time dates the visit by the tap", () => {
+    expect(visitInstant({ ...entry("visited", DAY_MS), updatedAt })).toBe(now - DAY_MS);
+    expect(visitInstant({ ...entry("planned", -MINUTE_MS), updatedAt })).toBe(now - MINUTE_MS);
+  });
 });

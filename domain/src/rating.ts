@@ -1,5 +1,6 @@
 import { plannedInstant, type Visit } from "./agenda";
 import type { RatingSummary } from "./catalogue";
+import type { AgendaEntry } from "./member";
 import { textProblem } from "./text";
 
 export const STARS = [1, 2, 3, 4, 5] as const;
@@ -39,4 +40,27 @@ export function summariseRatings(ratingSpread: number[]): RatingSummary {
   const ratingCount = ratingSpread.reduce((sum, count) => sum + count, 0);
   const stars = ratingSpread.reduce((sum, count, index) => sum + count * (index + 1), 0);
   return { ratingAvg: ratingCount === 0 ? 0 : stars / ratingCount, ratingCount, ratingSpread };
+}
+
+type RecordedVisit = Visit & Pick<AgendaEntry, "roomId" | "updatedAt">;
+
+/** When a visit took place. One marked "I went" ahead of its time is dated by that change. */
+export const visitInstant = (visit: RecordedVisit) =>
+  visit.state === "visited"
+    ? Math.min(plannedInstant(visit), Date.parse(visit.updatedAt))
+    : plannedInstant(visit);
+
+/** For each room that may be rated and is not, its latest visit. The latest comes first. */
+export function unratedVisits<Entry extends RecordedVisit>(
+  agenda: readonly Entry[],
+  ratings: readonly { roomId: string }[],
+  now: number,
+): Entry[] {
+  const covered = new Set(ratings.map(({ roomId }) => roomId));
+  return agenda
+    .filter((entry) => allowsRating(entry, now))
+    .map((entry) => ({ entry, at: visitInstant(entry) }))
+    .sort((a, b) => b.at - a.at)
+    .map(({ entry }) => entry)
+    .filter(({ roomId }) => !covered.has(roomId) && covered.add(roomId));
 }
