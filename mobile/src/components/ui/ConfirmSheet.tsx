@@ -10,6 +10,8 @@ type Props = {
   busy?: boolean;
   onConfirm: () => void;
   onClose: () => void;
+  /** `SheetFrame`, to ask inside a sheet that is already open. */
+  frame?: typeof Sheet;
 };
 
 /** The question before something that cannot be undone. `Alert` does nothing in a browser. */
@@ -21,10 +23,11 @@ export function ConfirmSheet({
   busy,
   onConfirm,
   onClose,
+  frame: Frame = Sheet,
 }: Props) {
   const { t } = useTranslation();
   return (
-    <Sheet
+    <Frame
       title={title}
       subtitle={message}
       onClose={onClose}

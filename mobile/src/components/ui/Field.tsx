@@ -29,9 +29,11 @@ export function Field({
           >
             {error ?? hint}
           </AppText>
-          <AppText size="hint" tone={error ? "danger" : "muted"}>
-            {counter}
-          </AppText>
+          {counter && (
+            <AppText size="hint" tone={error ? "danger" : "muted"}>
+              {counter}
+            </AppText>
+          )}
         </View>
       )}
     </View>

@@ -1,5 +1,5 @@
-import type { ReactNode } from "react";
-import { KeyboardAvoidingView, Pressable, ScrollView, View } from "react-native";
+import { useEffect, useRef, type ReactNode } from "react";
+import { KeyboardAvoidingView, Platform, Pressable, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText } from "./AppText";
 
@@ -12,18 +12,43 @@ export type SheetProps = {
   footer?: ReactNode;
 };
 
-/** A sheet's scrim and panel. A modal route renders it directly; `Sheet` wraps it for the rest. */
+const IS_WEB = Platform.OS === "web";
+
+/** In a browser a `Pressable` can take focus, and Enter would then close the sheet. */
+const Scrim = ({ onPress }: { onPress: () => void }) =>
+  IS_WEB ? (
+    <View className="absolute inset-0" {...{ onClick: onPress }} />
+  ) : (
+    <Pressable accessible={false} className="absolute inset-0" onPress={onPress} />
+  );
+
+/** In a browser, focus starts here, and comes back when new content replaces the focused control. */
+function Heading({ title, subtitle }: Pick<SheetProps, "title" | "subtitle">) {
+  const heading = useRef<View>(null);
+  useEffect(() => {
+    if (IS_WEB && document.activeElement === document.body) heading.current?.focus();
+  }, [title]);
+  return (
+    <View ref={heading} tabIndex={-1} className="gap-0.5" style={{ outlineWidth: 0 }}>
+      <AppText role="heading" aria-level={2} size="title" strong className="text-center">
+        {title}
+      </AppText>
+      {subtitle && (
+        <AppText tone="muted" className="text-center">
+          {subtitle}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+/** A sheet's scrim and panel, to go inside `Sheet` or `SheetRoute`. */
 export function SheetFrame({ title, subtitle, onClose, children, footer }: SheetProps) {
   const insets = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
       <View className="flex-1 justify-end bg-black/40" style={{ paddingTop: insets.top + 24 }}>
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          className="absolute inset-0"
-          onPress={onClose}
-        />
+        <Scrim onPress={onClose} />
         <View
           onAccessibilityEscape={onClose}
           className="w-full max-w-column shrink self-center rounded-t-2xl bg-surface"
@@ -33,16 +58,7 @@ export function SheetFrame({ title, subtitle, onClose, children, footer }: Sheet
             keyboardShouldPersistTaps="handled"
             contentContainerClassName="gap-3 px-4 pt-5"
           >
-            <View className="gap-0.5">
-              <AppText role="heading" aria-level={2} size="title" strong className="text-center">
-                {title}
-              </AppText>
-              {subtitle && (
-                <AppText tone="muted" className="text-center">
-                  {subtitle}
-                </AppText>
-              )}
-            </View>
+            <Heading title={title} subtitle={subtitle} />
             {children}
           </ScrollView>
           {footer && <View className="flex-row gap-3 px-4 pt-4">{footer}</View>}
