@@ -3,7 +3,7 @@ import { createStore } from "zustand/vanilla";
 import { createCall, type CallFailure, type CallResult } from "./call";
 import { recordKey, type Edit } from "./changes";
 import { fetchEverything, sendChange, type Exchange } from "./exchange";
-import { memberRows } from "./memberRows";
+import { memberRows, type Jottings } from "./memberRows";
 import { buildView, GUEST_VIEW, type MemberView } from "./overlay";
 import type { ApiRequest, SyncPorts } from "./ports";
 import { bestEffort, createRows } from "./rows";
@@ -164,6 +164,15 @@ export function createSyncEngine(ports: SyncPorts) {
       void send();
     },
 
+    /** Keeps or, given nothing, drops a jotting. It runs at each keystroke, so it rebuilds no list. */
+    jot<Key extends keyof Jottings>(key: Key, value: Jottings[Key]) {
+      const account = session.account();
+      if (!account) return;
+      const member = memberRows(rows, account.id);
+      void bestEffort(member.jot(key, value));
+      store.setState({ jottings: member.readJottings() });
+    },
+
     async dismissRefusal(changeId: string) {
       const account = session.account();
       if (account) await show(memberRows(rows, account.id).drop([changeId]));
@@ -188,7 +197,8 @@ export function createSyncEngine(ports: SyncPorts) {
     /** Erases the member at once. The next `send` that gets through tells the server. */
     signOut: () => Promise.all([session.oweSignOut(), forgetMember()]),
 
-    discardPaused: () => show(rows.remove(session.pausedChangeKeys())),
+    discardPaused: () =>
+      show(rows.remove([...session.pausedChangeKeys(), ...session.jottingKeys()])),
   };
 }
 

@@ -16,6 +16,18 @@ export type QueuedChange = PendingChange | RefusedChange;
 
 export const CHANGES_PREFIX = `${ROW_PREFIX}change/`;
 export const COPIES_PREFIX = `${ROW_PREFIX}copy/`;
+export const JOTTINGS_PREFIX = `${ROW_PREFIX}jotting/`;
+
+/** `stars` is 0 until some are chosen. */
+export type RatingDraft = { stars: number; comment: string };
+
+/** What a member keeps on one device and never sends. */
+export type Jottings = {
+  /** By room. */
+  [key: `rating-draft/${string}`]: RatingDraft | undefined;
+  /** Agenda entries that Home no longer asks about. */
+  "dismissed-visits"?: string[];
+};
 
 /** Rooms are stored apart from their records, since many entries may share one. */
 const rowsOfRecord = (key: string, { room, ...record }: RoomRecord): [string, unknown][] => [
@@ -26,10 +38,11 @@ const rowsOfRecord = (key: string, { room, ...record }: RoomRecord): [string, un
 const byStamp = (a: QueuedChange, b: QueuedChange) =>
   (a.createdAt === b.createdAt ? a.id < b.id : a.createdAt < b.createdAt) ? -1 : 1;
 
-/** One member's rows: their queue, and their copy of what the server holds. */
+/** One member's rows: their queue, their jottings, and their copy of what the server holds. */
 export function memberRows(rows: Rows, memberId: string) {
   const changes = `${CHANGES_PREFIX}${memberId}/`;
   const copy = `${COPIES_PREFIX}${memberId}/`;
+  const jottings = `${JOTTINGS_PREFIX}${memberId}/`;
   const putCopy = (entries: Iterable<[string, unknown]>) =>
     bestEffort(rows.put([...entries].map(([key, value]) => [copy + key, value])));
 
@@ -85,6 +98,11 @@ export function memberRows(rows: Rows, memberId: string) {
         complete: rows.get<boolean>(`${copy}complete`) ?? false,
       };
     },
+
+    readJottings: () => Object.fromEntries(rows.under(jottings)) as Jottings,
+
+    jot: (key: keyof Jottings, value: unknown) =>
+      value === undefined ? rows.remove([jottings + key]) : rows.put([[jottings + key, value]]),
 
     eraseCopy: () => rows.remove(rows.keysUnder(copy)),
     eraseQueue: () => rows.remove(rows.keysUnder(changes)),

@@ -1,6 +1,6 @@
 import type { AgendaEntry, Favourite, Rating } from "@lhf/domain/member";
 import { recordKey, type Payloads, type PendingChange, type RefusedChange } from "./changes";
-import type { MemberRows } from "./memberRows";
+import type { Jottings, MemberRows } from "./memberRows";
 
 /** `waiting` while the server has yet to hear of the record's last change. */
 export type Shown<Shape> = Shape & { waiting?: boolean };
@@ -20,6 +20,7 @@ export type MemberView = {
   preferences?: Payloads["preferences"];
   pending: PendingChange[];
   refused: RefusedChange[];
+  jottings: Jottings;
 };
 
 export const GUEST_VIEW: MemberView = {
@@ -30,6 +31,7 @@ export const GUEST_VIEW: MemberView = {
   ratings: [],
   pending: [],
   refused: [],
+  jottings: {},
 };
 
 function sorted<Shape extends { id: string }>(
@@ -82,5 +84,6 @@ export function buildView(member: MemberRows): MemberView {
     preferences,
     pending,
     refused,
+    jottings: member.readJottings(),
   };
 }

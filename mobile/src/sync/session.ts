@@ -1,6 +1,6 @@
 import { MEMBER_ID_HEADER, type Account } from "@lhf/domain/memberApi";
 import { UNREACHABLE, type Call } from "./call";
-import { CHANGES_PREFIX, COPIES_PREFIX, memberRows } from "./memberRows";
+import { CHANGES_PREFIX, COPIES_PREFIX, JOTTINGS_PREFIX, memberRows } from "./memberRows";
 import { bestEffort, ROW_PREFIX, type Rows } from "./rows";
 
 const ACCOUNT_KEY = `${ROW_PREFIX}account`;
@@ -9,6 +9,7 @@ const SIGN_OUT_OWED_KEY = `${ROW_PREFIX}sign-out-owed`;
 /** Who is signed in on this device, and what becomes of their rows when they leave. */
 export function createSession(rows: Rows, call: Call) {
   const account = () => rows.get<Account>(ACCOUNT_KEY) ?? null;
+  const jottingKeys = () => rows.keysUnder(JOTTINGS_PREFIX);
   let signIns = 0;
 
   return {
@@ -28,17 +29,25 @@ export function createSession(rows: Rows, call: Call) {
 
     begin(member: Account) {
       signIns++;
-      return Promise.all([rows.remove([SIGN_OUT_OWED_KEY]), rows.put([[ACCOUNT_KEY, member]])]);
+      const ofOthers = jottingKeys().filter((key) => !key.startsWith(JOTTINGS_PREFIX + member.id));
+      return Promise.all([
+        rows.remove([SIGN_OUT_OWED_KEY, ...ofOthers]),
+        rows.put([[ACCOUNT_KEY, member]]),
+      ]);
     },
 
     update: (member: Account) => bestEffort(rows.put([[ACCOUNT_KEY, member]])),
 
-    /** Hides the member. Their queue stays, and waits for them alone. */
+    /** Hides the member. Their queue and jottings stay, and wait for them alone. */
     pause: () => rows.remove([ACCOUNT_KEY, ...rows.keysUnder(COPIES_PREFIX)]),
 
     erase(memberId: string) {
       const member = memberRows(rows, memberId);
-      return Promise.all([member.eraseQueue(), member.eraseCopy(), rows.remove([ACCOUNT_KEY])]);
+      return Promise.all([
+        member.eraseQueue(),
+        member.eraseCopy(),
+        rows.remove([ACCOUNT_KEY, ...jottingKeys()]),
+      ]);
     },
 
     /** A page cannot drop its HttpOnly cookie, so the server is told as soon as it can be. */
@@ -50,6 +59,8 @@ export function createSession(rows: Rows, call: Call) {
       if (result.kind === "again") return result;
       await bestEffort(rows.remove([SIGN_OUT_OWED_KEY]));
     },
+
+    jottingKeys,
 
     /** Changes left behind by sessions that ended. */
     pausedChangeKeys: () => (account() ? [] : rows.keysUnder(CHANGES_PREFIX)),

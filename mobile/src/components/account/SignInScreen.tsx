@@ -2,9 +2,9 @@ import { useFocusEffect } from "expo-router";
 import { useCallback, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Screen } from "@/components/shell/Screen";
-import { takeInterruptedAction } from "@/lib/member/asMember";
+import { asMember } from "@/lib/member/asMember";
 import { useIsSignInDone } from "@/lib/member/signIn";
-import { goBack } from "@/lib/navigation";
+import { leaveSignIn, takeInterruptedAction } from "@/lib/member/signInProgress";
 import { memberState } from "@/store/memberStore";
 import { SignInForm } from "./SignInForm";
 
@@ -15,14 +15,14 @@ export function SignInScreen() {
 
   useFocusEffect(
     useCallback(() => {
-      if (isDone) goBack();
+      if (isDone) leaveSignIn();
     }, [isDone]),
   );
   // The action may open a screen of its own, so it waits until this one has gone.
   useEffect(
     () => () => {
       const action = takeInterruptedAction();
-      if (memberState().account) action?.();
+      if (action && memberState().account) asMember(action);
     },
     [],
   );

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { refreshCatalogue } from "@/api/catalogue";
 import { DemoStrip } from "@/components/catalogue/DemoStrip";
 import { DesireRows } from "@/components/catalogue/DesireRows";
+import { RatePromptCard } from "@/components/rating/RatePromptCard";
 import { Screen } from "@/components/shell/Screen";
 import { ScrollColumn } from "@/components/shell/ScrollColumn";
 import { AppText } from "@/components/ui/AppText";
@@ -58,6 +59,7 @@ export function HomeScreen() {
       )}
       <ScrollColumn>
         <NearestNowCard closestOpenKm={closestOpenKm} />
+        <RatePromptCard />
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <AppText role="heading" aria-level={2} size="title" strong className="shrink">
             {t("home.question")}

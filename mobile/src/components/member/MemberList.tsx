@@ -11,7 +11,7 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import type { IconName } from "@/components/ui/Icon";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { useMemberScreen } from "@/hooks/useMemberScreen";
-import { asMember } from "@/lib/member/asMember";
+import { openSignIn } from "@/lib/member/signInProgress";
 import { memberSync, useIsMember, useMember } from "@/store/memberStore";
 
 type Props<Item> = Pick<FlashListProps<Item>, "keyExtractor" | "renderItem" | "getItemType"> & {
@@ -57,7 +57,7 @@ export function MemberList<Item>({ empty, ...list }: Props<Item>) {
       <EmptyState {...empty}>
         <Button label={t("common.goHome")} onPress={() => router.navigate("/")} />
         {!isMember && (
-          <Button kind="secondary" label={t("account.signIn")} onPress={() => asMember()} />
+          <Button kind="secondary" label={t("account.signIn")} onPress={() => openSignIn()} />
         )}
       </EmptyState>
     );

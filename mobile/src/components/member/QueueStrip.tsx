@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Strip } from "@/components/ui/Strip";
 import { useIsHeldUp } from "@/hooks/useIsHeldUp";
 import { useOnline } from "@/hooks/useOnline";
-import { asMember } from "@/lib/member/asMember";
+import { openSignIn } from "@/lib/member/signInProgress";
 import { memberSync, useMember } from "@/store/memberStore";
 import { RefusalsSheet } from "./RefusalsSheet";
 
@@ -33,7 +33,7 @@ function PausedStrip({ count }: { count: number }) {
       tone="warning"
       icon="lock-closed-outline"
       message={t("sync.waiting", { count })}
-      action={{ label: t("account.signIn"), onPress: () => asMember() }}
+      action={{ label: t("account.signIn"), onPress: () => openSignIn() }}
     />
   );
 }

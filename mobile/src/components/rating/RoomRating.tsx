@@ -7,51 +7,31 @@ import { Button } from "@/components/ui/Button";
 import { SectionCard } from "@/components/ui/SectionCard";
 import { rateRoom } from "@/lib/member/routes";
 import { useMember } from "@/store/memberStore";
-import { OwnRating } from "./OwnRating";
+import { RatingSpread } from "./RatingSpread";
+import { OwnStars } from "./Stars";
 
-export function RoomRating({ room: { id, ratingAvg, ratingCount, ratingSpread } }: { room: Room }) {
+/** Room detail's ratings: everyone's, the member's own, and the way to rate. */
+export function RoomRating({ room }: { room: Room }) {
   const { t } = useTranslation();
-  const own = useMember(({ ratings }) => ratings.find(({ roomId }) => roomId === id));
+  const own = useMember(({ ratings }) => ratings.find(({ roomId }) => roomId === room.id));
   return (
-    <SectionCard>
-      <View className="flex-row items-center gap-4">
-        <View className="items-center">
-          <AppText size={ratingCount > 0 ? "figure" : "title"} strong>
-            {ratingCount > 0 ? ratingAvg.toFixed(1) : t("catalogue.unrated")}
-          </AppText>
-          <AppText size="hint" tone="muted">
-            {t("rating.count", { count: ratingCount })}
-          </AppText>
+    <SectionCard
+      title={t("rating.title")}
+      hint={room.ratingCount === 0 && !own ? t("rating.noneForRoom") : undefined}
+    >
+      {room.ratingCount > 0 && <RatingSpread summary={room} />}
+      {own && (
+        <View className="items-start gap-1.5 rounded-xl bg-page p-3">
+          <OwnStars stars={own.stars} labelled />
+          {own.comment ? <AppText className="max-w-full">{own.comment}</AppText> : null}
+          {own.waiting && <WaitingBadge />}
         </View>
-        <View className="flex-1 flex-col-reverse">
-          {ratingSpread.map((count, at) => (
-            <View
-              key={at}
-              accessible
-              role="img"
-              aria-label={`${at + 1}/5: ${t("rating.count", { count })}`}
-              className="flex-row items-center gap-2"
-            >
-              <AppText size="hint" tone="muted" className="min-w-2">
-                {at + 1}
-              </AppText>
-              <View className="h-1.5 flex-1 rounded-full bg-line">
-                <View
-                  className="h-1.5 rounded-full bg-star"
-                  style={{ width: `${(100 * count) / Math.max(1, ratingCount)}%` }}
-                />
-              </View>
-            </View>
-          ))}
-        </View>
-      </View>
-      {own && <OwnRating rating={own} />}
-      {own?.waiting && <WaitingBadge />}
+      )}
       <Button
         kind="secondary"
-        icon="star-outline"
-        label={t("rating.rate")}
-        onPress={() => rateRoom(id)}
+        icon={own ? "create-outline" : "star-outline"}
+        label={t(own ? "rating.edit" : "rating.rate")}
+        onPress={() => rateRoom(room.id)}
       />
     </SectionCard>
   );

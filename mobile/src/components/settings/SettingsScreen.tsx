@@ -10,7 +10,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Chip } from "@/components/ui/Chip";
 import { SectionCard } from "@/components/ui/SectionCard";
-import { asMember } from "@/lib/member/asMember";
+import { openSignIn } from "@/lib/member/signInProgress";
 import { LANGUAGES, useDeviceStore } from "@/store/deviceStore";
 import { useIsMember } from "@/store/memberStore";
 import { usePreferencesStore } from "@/store/preferencesStore";
@@ -70,7 +70,7 @@ export function SettingsScreen() {
         {isMember ? (
           <SignOutButton />
         ) : (
-          <Button kind="secondary" label={t("account.signIn")} onPress={() => asMember()} />
+          <Button kind="secondary" label={t("account.signIn")} onPress={() => openSignIn()} />
         )}
       </ScrollColumn>
     </Screen>

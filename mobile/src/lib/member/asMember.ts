@@ -1,18 +1,13 @@
 import { router } from "expo-router";
 import { memberState } from "@/store/memberStore";
+import { openSignIn, type MemberAction } from "./signInProgress";
+import { addFavourite } from "./writes";
 
-let interrupted: (() => unknown) | undefined;
-
-/** Runs `action` now for a member. A guest goes to Account, and it runs once they are back. */
-export function asMember(action?: () => unknown) {
-  if (memberState().account) return void action?.();
-  interrupted = action;
-  router.navigate("/sign-in");
-}
-
-/** Hands over the interrupted action, once. Leaving Account without signing in abandons it. */
-export function takeInterruptedAction() {
-  const action = interrupted;
-  interrupted = undefined;
-  return action;
+/** Does `action` now for a member. A guest goes to Account, and it is done once they are back. */
+export function asMember(action: MemberAction) {
+  const { account, favouriteRoomIds } = memberState();
+  if (!account) openSignIn(action);
+  else if ("open" in action) router.push(action.open);
+  // A guest's account may turn out to hold the room already.
+  else if (!favouriteRoomIds.has(action.favourite.id)) void addFavourite(action.favourite);
 }

@@ -7,7 +7,6 @@ import { clearPicks } from "@/store/compareStore";
 import { memberSync } from "@/store/memberStore";
 import { usePositionStore } from "@/store/positionStore";
 import { usePreferencesStore } from "@/store/preferencesStore";
-import { useRatingDrafts } from "@/store/ratingDraftStore";
 import { useSearchStore } from "@/store/searchStore";
 import { dropOrphanToken } from "./lifecycle";
 
@@ -27,7 +26,6 @@ function eraseTraces() {
   usePreferencesStore.setState(usePreferencesStore.getInitialState());
   useSearchStore.setState(useSearchStore.getInitialState());
   clearPicks();
-  useRatingDrafts.setState({}, true);
   usePositionStore.persist.clearStorage();
   queryClient.removeQueries({ queryKey: PASSKEYS_KEY });
   return Promise.allSettled([forgetViewedRooms(), Image.clearDiskCache()]);

@@ -4,7 +4,7 @@ import { onForeground } from "@/lib/foreground";
 import { showToast } from "@/lib/toast";
 import { saveToken } from "@/storage/sessionToken";
 import { memberState, memberSync } from "@/store/memberStore";
-import { asMember } from "./asMember";
+import { openSignIn } from "./signInProgress";
 import { syncPreferences } from "./preferenceSync";
 import { tabs } from "./tabs";
 
@@ -31,7 +31,7 @@ function onSessionEnded() {
   void dropOrphanToken();
   showToast(t("sync.sessionEnded"));
   // Someone who is only searching is not interrupted.
-  if (memberState().paused > 0 || memberScreensInView > 0) asMember();
+  if (memberState().paused > 0 || memberScreensInView > 0) openSignIn();
 }
 
 /** Keeps the member's data in step with the server and other tabs. Returns the way to stop. */

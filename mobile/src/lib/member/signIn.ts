@@ -7,6 +7,7 @@ import { saveToken } from "@/storage/sessionToken";
 import { useDeviceStore } from "@/store/deviceStore";
 import { memberSync, useIsMember } from "@/store/memberStore";
 import { createPasskey, provePasskey } from "./passkeys";
+import { noteCodeSent } from "./signInProgress";
 
 const useIsSettlingIn = create(() => false);
 
@@ -19,6 +20,7 @@ export function useIsSignInDone() {
 async function startSession({ token, user }: SignedIn, withPasskey = false) {
   useIsSettlingIn.setState(true);
   try {
+    noteCodeSent(undefined);
     await saveToken(token);
     await memberSync.signIn(user);
     const lacksPasskey = withPasskey && !(await createPasskey().catch(() => undefined));

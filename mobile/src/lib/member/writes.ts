@@ -8,12 +8,12 @@ import { newId } from "@/lib/ids";
 import { showToast } from "@/lib/toast";
 import { memberState, memberSync } from "@/store/memberStore";
 import type { Edit, Payloads } from "@/sync/changes";
-import { asMember } from "./asMember";
+import { openSignIn } from "./signInProgress";
 
 async function save(edit: Edit): Promise<boolean> {
   // The session may have ended while a form was open.
   if (!memberState().account) {
-    asMember();
+    openSignIn();
     return false;
   }
   try {
