@@ -33,7 +33,7 @@ const exportSite = (workspace: string, script: string) => async (output: string)
 const PARTS: Record<string, Part> = {
   backend: {
     title: "the server",
-    sources: ["backend"],
+    sources: ["backend", "theme"],
     output: "backend/dist",
     build: async (output) => (await import("./bundleBackend")).bundleBackend(output),
   },

@@ -2,6 +2,7 @@ import type { Routes } from "./api";
 import { appLinkRoutes } from "./appLinks";
 import { basemapRoutes } from "./basemap";
 import { catalogueRoutes } from "./catalogue";
+import { deleteAccountRoutes } from "./deleteAccount";
 import { editorDemoRoutes } from "./editor/demo";
 import { editorPhotoRoutes } from "./editor/photos";
 import { editorPriceRoutes } from "./editor/prices";
@@ -25,4 +26,10 @@ export const PRIVATE_ROUTES: Routes[] = [
 ];
 
 /** At the root. */
-export const SITE_ROUTES: Routes[] = [appLinkRoutes, photoRoutes, backOfficeRoutes, webAppRoutes];
+export const SITE_ROUTES: Routes[] = [
+  appLinkRoutes,
+  deleteAccountRoutes,
+  photoRoutes,
+  backOfficeRoutes,
+  webAppRoutes,
+];

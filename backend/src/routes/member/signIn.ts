@@ -24,7 +24,7 @@ const session = z
   .default("token")
   .describe("Browsers ask for an HttpOnly cookie, and then get no token.");
 
-const preferredLanguage = (request: FastifyRequest): Language =>
+export const preferredLanguage = (request: FastifyRequest): Language =>
   /\b(en|es)\b/.exec(request.headers["accept-language"] ?? "")?.[1] === "es" ? "es" : "en";
 
 export const signInRoutes: Routes = (api, context) => {
