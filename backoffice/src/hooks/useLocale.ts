@@ -18,10 +18,12 @@ function localeOf(language: Language, tag: string) {
     long: formatter({ weekday: "long" }),
     short: formatter({ weekday: "short" }),
   };
+  const dates = new Intl.DateTimeFormat(tag, { dateStyle: "medium", timeZone: "UTC" });
   return {
     language,
     formatDay: formatter({ weekday: "short", day: "numeric", month: "short" }),
-    formatDate: formatter({ day: "numeric", month: "short", year: "numeric" }),
+    formatPeriod: (from: CityDate, until: CityDate) =>
+      dates.formatRange(new Date(from), new Date(until)),
     formatCount: new Intl.NumberFormat(tag).format,
     weekdayName: (day: number, width: "long" | "short" = "long") =>
       weekdayFormats[width](addDays(A_SUNDAY, day)).replace(/^./, (letter) => letter.toUpperCase()),

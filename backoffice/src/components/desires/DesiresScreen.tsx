@@ -1,7 +1,7 @@
 import { DESIRE_KINDS, type DesireKind } from "@lhf/domain/catalogue";
 import { slugOf } from "@lhf/domain/catalogueRules";
 import type { EditorDesire } from "@lhf/domain/editorApi";
-import { Plus } from "lucide-react";
+import { Pencil, Plus } from "lucide-react";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
@@ -50,6 +50,7 @@ export function DesiresScreen() {
                     onClick={() => setEditing({ kind, desire })}
                     className="text-link min-h-6 text-left after:absolute after:inset-0"
                   >
+                    <Pencil size={14} className="mr-2 inline text-muted max-sm:hidden" />
                     {desire.label}
                   </button>
                 ),

@@ -24,7 +24,7 @@ type DayPricesFormProps = { room: EditorRoom };
 
 export function DayPricesForm({ room }: DayPricesFormProps) {
   const { t } = useTranslation();
-  const { formatDay, formatDate } = useLocale();
+  const { formatDay, formatPeriod } = useLocale();
   const { today } = useOverview();
   const [from, setFrom] = useState(today);
   const until = addDays(from, DAYS_SHOWN - 1);
@@ -83,8 +83,8 @@ export function DayPricesForm({ room }: DayPricesFormProps) {
               label={t("prices.earlier")}
               onClick={() => setFrom(addDays(from, -DAYS_SHOWN))}
             />
-            <p role="status">
-              {formatDate(from)} – {formatDate(until)}
+            <p role="status" className="text-center">
+              {formatPeriod(from, until)}
             </p>
             <IconButton
               icon={ChevronRight}
@@ -101,7 +101,7 @@ export function DayPricesForm({ room }: DayPricesFormProps) {
               rows={Array.from({ length: DAYS_SHOWN }, (_, ahead) => addDays(from, ahead))}
               keyOf={(date) => date}
               columns={[
-                { head: t("prices.day"), cell: dayCell },
+                { head: t("prices.day"), width: "md:w-52", cell: dayCell },
                 ...room.stayOptions.map(({ hours }) => ({
                   head: t("prices.ofStay", { hours }),
                   cell: (date: CityDate) => priceInput({ date, stayHours: hours }, stored),

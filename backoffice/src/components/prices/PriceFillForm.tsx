@@ -21,6 +21,8 @@ import { useOverview } from "@/hooks/useOverview";
 import { readPrice } from "@/lib/typedNumber";
 
 const USUAL_DAYS = 60;
+// Half of a small phone would cut the year off.
+const DATE_WIDTH = "max-[400px]:col-span-2";
 
 type FillValues = Omit<PriceFill, "prices"> & { amounts: Record<string, string> };
 
@@ -91,8 +93,8 @@ export function PriceFillForm({ room }: PriceFillFormProps) {
           className="space-y-4"
         >
           <div className="grid grid-cols-2 gap-4 md:grid-cols-4">
-            <TextField name="from" type="date" label={t("prices.from")} />
-            <TextField name="until" type="date" label={t("prices.until")} />
+            <TextField name="from" type="date" label={t("prices.from")} className={DATE_WIDTH} />
+            <TextField name="until" type="date" label={t("prices.until")} className={DATE_WIDTH} />
             {room.stayOptions.map(({ hours }) => (
               <TextField
                 key={hours}

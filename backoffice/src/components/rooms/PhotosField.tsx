@@ -2,7 +2,6 @@ import { CATALOGUE_LIMITS } from "@lhf/domain/catalogueRules";
 import { photoUrl } from "@lhf/domain/photos";
 import { useMutation } from "@tanstack/react-query";
 import { ArrowLeft, ArrowRight, Trash2 } from "lucide-react";
-import Image from "next/image";
 import { useState } from "react";
 import { useController, useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -16,6 +15,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Notice } from "@/components/ui/Notice";
 import { useMessages } from "@/hooks/useMessages";
 import type { RoomValues } from "@/lib/recordKinds";
+import { PhotoFrame } from "./PhotoFrame";
 
 export const UPLOADS = { mutationKey: ["photos"] };
 
@@ -50,12 +50,10 @@ export function PhotosField() {
           const photo = { number: position + 1 };
           return (
             <li key={id} className="relative rounded-xl border">
-              <Image
+              <PhotoFrame
                 src={photoUrl(id, "thumb")}
                 alt={t("photos.numbered", photo)}
-                width={400}
-                height={300}
-                className="aspect-[4/3] w-full rounded-t-xl bg-tint object-cover"
+                className="grid aspect-[4/3] rounded-t-xl"
               />
               {position === 0 && (
                 <span className="absolute left-2 top-2">

@@ -30,7 +30,7 @@ export function RoomHeader({ room, current }: RoomHeaderProps) {
                 {venue.data.name}
               </GuardedLink>
             )}
-            <code className="break-all text-xs">{room.id}</code>
+            <code className="inline-block text-xs [overflow-wrap:anywhere]">{room.id}</code>
           </>
         }
       />

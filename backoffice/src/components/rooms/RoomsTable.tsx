@@ -1,6 +1,4 @@
 import type { RoomRow } from "@lhf/domain/editorApi";
-import { ImageOff } from "lucide-react";
-import Image from "next/image";
 import { useTranslation } from "react-i18next";
 import { Badge } from "@/components/ui/Badge";
 import { DataTable } from "@/components/ui/DataTable";
@@ -10,18 +8,16 @@ import { useDesires } from "@/hooks/useDesires";
 import { useLocale } from "@/hooks/useLocale";
 import { useOverview } from "@/hooks/useOverview";
 import { PATHS } from "@/lib/paths";
+import { PhotoFrame } from "./PhotoFrame";
 
 function RoomCell({ room }: { room: RoomRow }) {
-  const { t } = useTranslation();
   return (
     <div className="flex items-center gap-3">
-      <span className="hidden h-11 w-14 shrink-0 place-items-center overflow-hidden rounded-lg bg-tint text-muted sm:grid">
-        {room.cover ? (
-          <Image src={room.cover} alt="" width={56} height={44} className="h-11 object-cover" />
-        ) : (
-          <ImageOff size={16} role="img" aria-label={t("photos.none")} />
-        )}
-      </span>
+      <PhotoFrame
+        src={room.cover}
+        alt=""
+        className="hidden h-11 w-14 shrink-0 rounded-lg sm:grid"
+      />
       <RowLink href={PATHS.room(room.id)} name={room.name} detail={room.venueName} />
     </div>
   );
@@ -60,7 +56,7 @@ export function RoomsTable({ rooms }: RoomsTableProps) {
       rows={rooms}
       keyOf={(room) => room.id}
       columns={[
-        { head: t("rooms.one"), cell: (room) => <RoomCell room={room} /> },
+        { head: t("rooms.one"), width: "w-3/5 md:w-2/5", cell: (room) => <RoomCell room={room} /> },
         { head: t("fields.zone"), wideOnly: true, cell: (room) => labelOf(room.zone) },
         {
           head: t("fields.stayOptions"),

@@ -32,7 +32,7 @@ export function StaysField() {
           key={stay.id}
           role="group"
           aria-label={t("stays.numbered", { number: position + 1 })}
-          className="grid max-w-xl grid-cols-[6rem_1fr_auto] items-start gap-3"
+          className="grid max-w-xl grid-cols-[3.5rem_1fr_auto] items-start gap-2 sm:grid-cols-[6rem_1fr_auto] sm:gap-3"
         >
           <TextField
             name={`stayOptions.${position}.hours`}

@@ -65,12 +65,13 @@ export function VenueField() {
         aria-haspopup="dialog"
         aria-labelledby={`${id}-label ${id}`}
         onClick={() => setChoosing(true)}
-        className="control flex items-center justify-between gap-2 text-left"
+        aria-describedby={error && `${id}-problem`}
+        className={`control flex items-center justify-between gap-2 text-left ${error ? "!border-danger" : ""}`}
       >
         <span className="truncate">{venue.data?.name ?? (value || t("rooms.chooseVenue"))}</span>
         <ChevronsUpDown size={16} className="shrink-0 text-muted" />
       </button>
-      <FieldProblem code={error?.type} />
+      <FieldProblem id={`${id}-problem`} code={error?.type} />
       {isChoosing && (
         <ModalDialog
           title={t("rooms.chooseVenue")}

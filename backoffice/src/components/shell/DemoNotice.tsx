@@ -30,7 +30,7 @@ export function DemoNotice() {
         }
       >
         <p className="font-semibold">{t("demo.title")}</p>
-        <p>{t("demo.text")}</p>
+        <p className="max-sm:hidden">{t("demo.text")}</p>
       </Notice>
       {isAsking && (
         <ConfirmDialog

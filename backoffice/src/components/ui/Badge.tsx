@@ -12,7 +12,7 @@ type BadgeProps = { tone: keyof typeof TONE_CLASSES; children: ReactNode };
 export function Badge({ tone, children }: BadgeProps) {
   return (
     <span
-      className={`inline-block whitespace-nowrap rounded-full px-2.5 py-1 text-xs font-semibold ${TONE_CLASSES[tone]}`}
+      className={`inline-block rounded-xl px-2.5 py-1 text-xs font-semibold sm:whitespace-nowrap ${TONE_CLASSES[tone]}`}
     >
       {children}
     </span>

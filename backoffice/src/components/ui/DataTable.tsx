@@ -5,6 +5,8 @@ export type Column<Row> = {
   cell: (row: Row) => ReactNode;
   /** Left out on narrow screens. */
   wideOnly?: boolean;
+  /** Width classes. */
+  width?: string;
 };
 
 type DataTableProps<Row> = {
@@ -34,7 +36,11 @@ export function DataTable<Row>({ label, columns, rows, keyOf, isEven }: DataTabl
         <thead className="border-b text-xs uppercase tracking-wide text-muted">
           <tr>
             {columns.map((column) => (
-              <th key={column.head} scope="col" className={`font-semibold ${cellClasses(column)}`}>
+              <th
+                key={column.head}
+                scope="col"
+                className={`font-semibold ${cellClasses(column)} ${column.width ?? ""}`}
+              >
                 {column.head}
               </th>
             ))}

@@ -14,7 +14,7 @@ export function SearchInput({ label, value, onChange }: SearchInputProps) {
         maxLength={MAX_SEARCH_LENGTH}
         value={value}
         onChange={(event) => onChange(event.target.value)}
-        className="control pl-9"
+        className="control text-ellipsis pl-9"
       />
     </div>
   );

@@ -23,10 +23,10 @@ function DayRow({ day }: { day: number }) {
       onChange={() => formState.isSubmitted && trigger(name)}
       className="grid max-w-2xl grid-cols-2 items-center gap-x-3 gap-y-2 py-2 sm:grid-cols-[7rem_1fr_1fr_1fr]"
     >
-      <label htmlFor={id} className="font-semibold">
+      <label htmlFor={id} className="font-semibold max-[400px]:col-span-2">
         {weekday}
       </label>
-      <select id={id} className="control" {...register(`${name}.mode`)}>
+      <select id={id} className="control max-[400px]:col-span-2" {...register(`${name}.mode`)}>
         {DAY_MODES.map((option) => (
           <option key={option} value={option}>
             {t(`hours.${option}`)}
@@ -40,7 +40,7 @@ function DayRow({ day }: { day: number }) {
             type="time"
             aria-label={t(`hours.${end}`, { weekday })}
             aria-invalid={!!problem}
-            className="control"
+            className="control max-[400px]:px-1.5 max-[400px]:text-sm"
             {...register(`${name}.${end}`)}
           />
         ))}
