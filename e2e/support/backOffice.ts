@@ -1,11 +1,23 @@
 import AxeBuilder from "@axe-core/playwright";
 import type { Page } from "@playwright/test";
+import { button } from "./member";
 import type { StandIn } from "./standIn";
 import { expect } from "./test";
 
 export const DESKTOP = { viewport: { width: 1280, height: 800 }, isMobile: false, hasTouch: false };
 
 export const EDITOR = "editor@example.com";
+
+export const link = (page: Page, name: string) => page.getByRole("link", { name, exact: true });
+export const field = (page: Page, label: string) => page.getByLabel(label, { exact: true });
+
+export const shownInApp = async (page: Page, path: string) =>
+  (await page.request.get(`/api/v1${path}`)).json();
+
+export async function save(page: Page) {
+  await button(page, "Save").click();
+  await expect(page.getByText("Unsaved changes")).toBeHidden();
+}
 
 /** Fills in the sign-in form that the page shows. */
 export async function signInAs(page: Page, standIn: StandIn, email: string) {

@@ -1,7 +1,7 @@
-import { randomUUID } from "node:crypto";
-import { mkdir, open, rename, rm, writeFile } from "node:fs/promises";
+import { mkdir } from "node:fs/promises";
 import path from "node:path";
 import { PHOTO_WIDTHS, photoUrl, type PhotoSize } from "@lhf/domain/photos";
+import { syncFolder, writeWhole } from "../disk";
 import { encodePhoto, type EncodedPhoto, type StoredPhoto } from "./photosEncoding";
 
 export * from "./photosEncoding";
@@ -15,23 +15,6 @@ export const photoPath = (dataDir: string, photoId: string, size: PhotoSize = "f
 
 export const photoPaths = (dataDir: string, photoId: string) =>
   SIZES.map((size) => photoPath(dataDir, photoId, size));
-
-async function writeWhole(file: string, bytes: Buffer) {
-  const draft = path.join(path.dirname(file), `.${randomUUID()}.tmp`);
-  try {
-    await writeFile(draft, bytes, { flush: true });
-    await rename(draft, file);
-  } finally {
-    await rm(draft, { force: true });
-  }
-}
-
-async function syncFolder(folder: string) {
-  // Windows cannot sync a folder; its file system journals the rename.
-  if (process.platform === "win32") return;
-  const handle = await open(folder);
-  await handle.sync().finally(() => handle.close());
-}
 
 /** Resolves once every size is on disk, so a row may then refer to the photo. */
 export async function savePhoto(dataDir: string, photo: EncodedPhoto): Promise<StoredPhoto> {
