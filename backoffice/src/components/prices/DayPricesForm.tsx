@@ -42,7 +42,7 @@ export function DayPricesForm({ room }: DayPricesFormProps) {
     const draft = drafts.draftAt(cell);
     const problem = drafts.problemAt(cell);
     return (
-      <div className="-my-1 min-w-20 max-w-44">
+      <div className="-my-1 min-w-[4.5rem] max-w-44">
         <input
           aria-label={t("prices.cell", { day: formatDay(cell.date), hours: cell.stayHours })}
           aria-invalid={!!problem}
@@ -52,7 +52,7 @@ export function DayPricesForm({ room }: DayPricesFormProps) {
           readOnly={drafts.state.isSaving}
           value={draft?.text ?? priceText(amount)}
           onChange={(event) => drafts.type(cell, event.target.value, amount)}
-          className={`control text-right tabular-nums ${draft ? "!bg-tint font-semibold" : ""}`}
+          className={`control text-right max-sm:px-1.5 tabular-nums ${draft ? "!bg-tint font-semibold" : ""}`}
         />
         <FieldProblem code={problem} />
         {draft?.isContested && (

@@ -19,7 +19,7 @@ type DataTableProps<Row> = {
 };
 
 const cellClasses = ({ wideOnly }: { wideOnly?: boolean }) =>
-  `px-3 py-2.5 sm:px-4 ${wideOnly ? "hidden md:table-cell" : ""}`;
+  `px-2 py-2.5 min-[400px]:px-3 sm:px-4 ${wideOnly ? "hidden md:table-cell" : ""}`;
 
 export function DataTable<Row>({ label, columns, rows, keyOf, isEven }: DataTableProps<Row>) {
   return (
