@@ -1,6 +1,6 @@
 import { createHash } from "node:crypto";
 import { PHOTO_WIDTHS, type PhotoSize } from "@lhf/domain/photos";
-import sharp, { type Metadata } from "sharp";
+import type { Metadata } from "sharp";
 import { rgbaToThumbHash } from "thumbhash";
 import { AppError } from "../errors";
 
@@ -29,9 +29,13 @@ const RASTER_FORMATS = ["jpeg", "png", "webp", "heif", "gif", "tiff"];
 const HEIC_BRAND = /^ftyp(hei[cxms]|hev[cxms])/;
 const WEBP = { quality: 82, effort: 2 };
 
+// On first use, since most server processes are never sent a photo.
+const loadSharp = async () => (await import("sharp")).default;
+
 async function inspect(bytes: Buffer): Promise<Metadata> {
   if (bytes.length > MAX_PHOTO_BYTES) throw new PhotoRefusal("photo_too_large");
   if (HEIC_BRAND.test(bytes.toString("latin1", 4, 12))) throw new PhotoRefusal("photo_heic");
+  const sharp = await loadSharp();
   let header: Metadata;
   try {
     header = await sharp(bytes, { limitInputPixels: false }).metadata();
@@ -52,14 +56,16 @@ const isFullSize = (bytes: Buffer, { width, height }: Metadata) =>
   bytes.readUInt32LE(16) === bytes.length - 20 &&
   Math.max(width, height) <= PHOTO_WIDTHS.full;
 
-const fitted = (bytes: Buffer, width: number, height?: number) =>
-  sharp(bytes, { autoOrient: true, failOn: "error" }).resize(width, height, {
+const fitted = async (bytes: Buffer, width: number, height?: number) =>
+  (await loadSharp())(bytes, { autoOrient: true, failOn: "error" }).resize(width, height, {
     fit: "inside",
     withoutEnlargement: true,
   });
 
 async function thumbHashOf(image: Buffer) {
-  const { data, info } = await fitted(image, 48, 48)
+  const { data, info } = await (
+    await fitted(image, 48, 48)
+  )
     .ensureAlpha()
     .raw()
     .toBuffer({ resolveWithObject: true });
@@ -75,13 +81,15 @@ export async function encodePhoto(bytes: Buffer): Promise<EncodedPhoto> {
   try {
     const full = isFullSize(bytes, header)
       ? bytes
-      : await fitted(bytes, PHOTO_WIDTHS.full, PHOTO_WIDTHS.full)
+      : await (
+          await fitted(bytes, PHOTO_WIDTHS.full, PHOTO_WIDTHS.full)
+        )
           .flatten({ background: "white" })
           .webp(WEBP)
           .toBuffer();
     const [medium, thumb] = await Promise.all([
-      fitted(full, PHOTO_WIDTHS.medium).webp(WEBP).toBuffer(),
-      fitted(full, PHOTO_WIDTHS.thumb).webp(WEBP).toBuffer(),
+      (await fitted(full, PHOTO_WIDTHS.medium)).webp(WEBP).toBuffer(),
+      (await fitted(full, PHOTO_WIDTHS.thumb)).webp(WEBP).toBuffer(),
     ]);
     const id = createHash("sha256").update(full).digest("hex").slice(0, 16);
     return { id, thumbHash: await thumbHashOf(thumb), sizes: { thumb, medium, full } };

@@ -1,14 +1,6 @@
 import { MINUTE_MS } from "@lhf/domain/cityTime";
 import type { Passkey } from "@lhf/domain/memberApi";
-import {
-  generateAuthenticationOptions,
-  generateRegistrationOptions,
-  verifyAuthenticationResponse,
-  verifyRegistrationResponse,
-  type AuthenticationResponseJSON,
-  type RegistrationResponseJSON,
-} from "@simplewebauthn/server";
-import { decodeClientDataJSON, isoBase64URL } from "@simplewebauthn/server/helpers";
+import type { AuthenticationResponseJSON, RegistrationResponseJSON } from "@simplewebauthn/server";
 import { z } from "zod";
 import { NEUTRAL_NAME } from "../../config/signInSettings";
 import type { Context } from "../../context";
@@ -21,6 +13,9 @@ import { openSession } from "./sessions";
 
 const CHALLENGE_MS = 5 * MINUTE_MS;
 const MAX_PASSKEYS = 20;
+
+// On first use, to keep the server's start short.
+const loadWebAuthn = () => import("@simplewebauthn/server");
 
 export const passkeyAnswer = ({ id, createdAt }: stored.PasskeyRow): Passkey => ({
   id,
@@ -50,6 +45,7 @@ async function expectationsFor(
   { clientDataJSON }: { clientDataJSON: string },
   userId: string | null,
 ) {
+  const { decodeClientDataJSON } = await import("@simplewebauthn/server/helpers");
   const challenge = await orRefuse(() =>
     z.base64url().parse(decodeClientDataJSON(clientDataJSON).challenge),
   );
@@ -72,6 +68,7 @@ export async function beginAddingPasskey(
 ) {
   const held = await stored.passkeysOf(context.db, account.id);
   checkRoomForAnother(held);
+  const { generateRegistrationOptions } = await loadWebAuthn();
   const options = await generateRegistrationOptions({
     rpName: NEUTRAL_NAME,
     rpID: site.id,
@@ -94,6 +91,7 @@ export async function addPasskey(
   response: RegistrationResponseJSON,
 ) {
   const expected = await expectationsFor(context, site, response.response, userId);
+  const { verifyRegistrationResponse } = await loadWebAuthn();
   const { registrationInfo } = await orRefuse(() =>
     verifyRegistrationResponse({ response, ...expected }),
   );
@@ -103,7 +101,7 @@ export async function addPasskey(
   const passkey = {
     id,
     userId,
-    publicKey: isoBase64URL.fromBuffer(publicKey),
+    publicKey: Buffer.from(publicKey).toString("base64url"),
     counter,
     createdAt: new Date(context.clock.now()),
   };
@@ -115,6 +113,7 @@ export async function addPasskey(
 }
 
 export async function beginPasskeySignIn(context: Context, site: RelyingParty) {
+  const { generateAuthenticationOptions } = await loadWebAuthn();
   const options = await generateAuthenticationOptions({
     rpID: site.id,
     timeout: CHALLENGE_MS,
@@ -132,7 +131,8 @@ export async function signInWithPasskey(
   const expected = await expectationsFor(context, site, response.response, null);
   const passkey = await stored.findPasskey(context.db, response.id);
   if (!passkey) throw new Refusal("passkey_refused");
-  const credential = { ...passkey, publicKey: isoBase64URL.toBuffer(passkey.publicKey) };
+  const credential = { ...passkey, publicKey: Buffer.from(passkey.publicKey, "base64url") };
+  const { verifyAuthenticationResponse } = await loadWebAuthn();
   const { verified, authenticationInfo } = await orRefuse(() =>
     verifyAuthenticationResponse({ response, credential, ...expected }),
   );

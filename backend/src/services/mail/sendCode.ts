@@ -1,5 +1,4 @@
 import type { Language } from "@lhf/domain/memberApi";
-import { createTransport } from "nodemailer";
 import { NEUTRAL_NAME } from "../../config/signInSettings";
 import type { Context } from "../../context";
 import { Refusal } from "../refusals";
@@ -19,6 +18,8 @@ const NO_SUCH_ADDRESS = /^5\d\d[ -]5\.1\.[1-3]\b/;
 type CodeMail = { to: string; code: string; language: Language; serial: number };
 
 export async function sendCode({ config, clock, log }: Context, mail: CodeMail) {
+  // On first use, to keep the server's start short.
+  const { createTransport } = await import("nodemailer");
   const { hostname } = new URL(config.publicUrl ?? "http://localhost");
   const message = {
     from: { name: NEUTRAL_NAME, address: config.mailFrom ?? `no-reply@${hostname}` },
