@@ -2,10 +2,14 @@ import { randomUUID } from "node:crypto";
 import { existsSync, readdirSync } from "node:fs";
 import { join } from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
+import { count, gte } from "drizzle-orm";
 import fc from "fast-check";
-import { expect, test } from "vitest";
+import pg from "pg";
+import { expect, onTestFinished, test } from "vitest";
 import { prices, rooms } from "../src/db/schema/catalogue";
+import { FIXTURE_ROOMS } from "../src/testing/fixtureCatalogue";
 import { startCli } from "../src/testing/processes";
+import { temporaryFolder } from "../src/testing/temporaryFolder";
 import { furnish, inside, newSettings, ON_POSTGRES, serving } from "./installation";
 
 const KILLS = Number(process.env.KILLS ?? 3);
@@ -32,10 +36,10 @@ function busyMember(headers: object) {
       state: "visited",
     });
     expect(visit.status).toBe(200);
-    const count = visits.push(id);
-    const rating = { id, stars: (count % 5) + 1, comment: String(count) };
+    const made = visits.push(id);
+    const rating = { id, stars: (made % 5) + 1, comment: String(made) };
     expect((await server.call("PUT", `/rooms/${ROOM}/rating`, headers, rating)).status).toBe(200);
-    lastComment = count;
+    lastComment = made;
   }
 
   return {
@@ -112,3 +116,62 @@ test.skipIf(ON_POSTGRES)(
     ]).toContainEqual(left);
   },
 );
+
+test("kills during an import leave all of it or none", PATIENCE, async () => {
+  const settings = await newSettings();
+  await furnish(settings);
+  const years = [2031, 2033, 2035];
+  /** Years of prices for every room, all at one amount. */
+  function startImport(pesos: number) {
+    const rows = FIXTURE_ROOMS.flatMap(({ id }) =>
+      years.flatMap((year) =>
+        [4, 12].map((hours) => `${id},${year}-01-01,${year}-12-31,${hours},${pesos}`),
+      ),
+    );
+    const sheet = ["room_id,date,until,stay_hours,amount", ...rows].join("\n");
+    return startCli(["import", temporaryFolder({ "prices.csv": sheet })], settings);
+  }
+  const stored = () =>
+    inside(settings, ({ db }) =>
+      db
+        .select({ cents: prices.amountCents, days: count() })
+        .from(prices)
+        .where(gte(prices.date, "2031-01-01"))
+        .groupBy(prices.amountCents),
+    );
+  const whole = (pesos: number) => [
+    { cents: pesos * 100, days: FIXTURE_ROOMS.length * years.length * 2 * 365 },
+  ];
+
+  const start = performance.now();
+  expect(await startImport(500).ended).toMatchObject({ status: 0 });
+  const halfOfAnImport = Math.round((performance.now() - start) / 2);
+  let before = whole(500);
+  for (const [round, pause] of pauses(halfOfAnImport).entries()) {
+    const importing = startImport(501 + round);
+    await sleep(halfOfAnImport + pause);
+    await importing.stop("SIGKILL");
+    const after = await stored();
+    expect([before, whole(501 + round)]).toContainEqual(after);
+    before = after;
+  }
+});
+
+test.runIf(ON_POSTGRES)("a start that is killed while it migrates leaves no table", async () => {
+  const settings = await newSettings();
+  const client = new pg.Client(settings.DATABASE_URL);
+  await client.connect();
+  onTestFinished(() => client.end());
+  const rowsOf = async (query: string) => (await client.query(query)).rows;
+
+  // The migrations wait at this name, half-way through, until the transaction ends.
+  await client.query("begin; create table ratings ()");
+  const starting = startCli(["serve"], settings);
+  const waiting = "select from pg_locks where pg_backend_pid() = any(pg_blocking_pids(pid))";
+  await expect.poll(() => rowsOf(waiting), PATIENCE).not.toEqual([]);
+  await starting.stop("SIGKILL");
+  await client.query("rollback");
+
+  expect(await rowsOf("select from pg_tables where schemaname = 'public'")).toEqual([]);
+  expect(await (await serving(settings)).get("/desires")).not.toEqual([]);
+});

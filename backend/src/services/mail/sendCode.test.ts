@@ -1,22 +1,12 @@
-import { SMTPServer } from "smtp-server";
-import { text } from "node:stream/consumers";
 import { expect, onTestFinished, test } from "vitest";
+import { startMailServer } from "../../../test/mailServer";
 import { clientOf, codeIn } from "../../testing/members";
 import { createTestApp } from "../../testing/testApp";
 
 test("a code sent by SMTP signs in, and a mail server that is down gives a clear error", async () => {
-  const mails = [];
-  const server = new SMTPServer({
-    authOptional: true,
-    disableReverseLookup: true,
-    disabledCommands: ["STARTTLS"],
-    onData: (stream, _session, done) =>
-      void text(stream).then((mail) => done(null, void mails.push(mail))),
-  });
-  await new Promise((listening) => server.listen(0, "127.0.0.1", listening));
-  const backend = await createTestApp({
-    env: { SMTP_URL: `smtp://127.0.0.1:${server.server.address().port}` },
-  });
+  const server = await startMailServer();
+  const mails = server.received;
+  const backend = await createTestApp({ env: { SMTP_URL: server.url } });
   onTestFinished(() => backend.close());
   const guest = clientOf(backend.app);
   const email = "ana@example.mx";
@@ -31,6 +21,6 @@ test("a code sent by SMTP signs in, and a mail server that is down gives a clear
   });
   expect(signedIn.json().user.email).toBe(email);
 
-  await new Promise((closed) => server.close(closed));
+  await server.stop();
   expect((await guest.post("/auth/email-code", { email })).json().code).toBe("mail_unavailable");
 });
