@@ -24,4 +24,12 @@ const onPhone = (platform) => ({
   ],
 });
 
-module.exports = { projects: ["ios", "android"].map(onPhone), testTimeout: 120_000 };
+const nativeProjects = {
+  displayName: "prebuild",
+  testMatch: ["<rootDir>/app.config.test.ts"],
+};
+
+module.exports = {
+  projects: [...["ios", "android"].map(onPhone), nativeProjects],
+  testTimeout: 120_000,
+};
