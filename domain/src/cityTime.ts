@@ -1,4 +1,6 @@
-import { fromZonedTime, getTimezoneOffset } from "date-fns-tz";
+// By path: the package's index would put all of date-fns in the app.
+import { fromZonedTime } from "date-fns-tz/fromZonedTime";
+import { getTimezoneOffset } from "date-fns-tz/getTimezoneOffset";
 import type { CityDate } from "./catalogue";
 
 /** Fixed, because old phones still apply the summer time that Mexico City abolished. */

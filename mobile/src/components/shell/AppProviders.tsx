@@ -3,8 +3,8 @@ import { DarkTheme, DefaultTheme, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
 import { useColorScheme } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { queryClient } from "@/api/queryClient";
+import { GestureRoot } from "@/components/gestures/GestureRoot";
 import { useColours } from "@/hooks/useColours";
 import { PrivacyCover } from "./PrivacyCover";
 import { ToastHost } from "./ToastHost";
@@ -17,13 +17,13 @@ export function AppProviders({ children }: { children: ReactNode }) {
     colors: { ...base.colors, background: colours.page, card: colours.surface },
   };
   return (
-    <GestureHandlerRootView style={{ flex: 1 }}>
+    <GestureRoot style={{ flex: 1 }}>
       <QueryClientProvider client={queryClient}>
         <ThemeProvider value={theme}>{children}</ThemeProvider>
         <StatusBar style="auto" />
         <ToastHost />
         <PrivacyCover />
       </QueryClientProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

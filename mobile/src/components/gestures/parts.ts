@@ -1,0 +1,5 @@
+/**
+ * Everything built on Reanimated or Gesture Handler. In a browser they are a quarter of the app's
+ * code and arrive after the first screen, so other files reach them only through `useGestures`.
+ */
+export { default as Swipeable } from "react-native-gesture-handler/ReanimatedSwipeable";
