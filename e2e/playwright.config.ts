@@ -15,6 +15,8 @@ export default defineConfig({
     hasTouch: true,
     locale: "en-US",
     timezoneId: "America/Mexico_City",
+    // `page.route` does not see what a service worker fetches. weakLink.spec.ts turns it on.
+    serviceWorkers: "block",
     screenshot: "only-on-failure",
     launchOptions: {
       executablePath: findChromium(),

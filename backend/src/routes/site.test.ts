@@ -13,6 +13,8 @@ async function site(env = {}) {
     "web/index.html": "the app",
     [`web/${SCRIPT}`]: "code",
     [`web/${SCRIPT}.br`]: brotliCompressSync("code"),
+    "web/sw.js": "the service worker",
+    "office/404.html": "no such page",
     "office/index.html": "the overview",
     "office/rooms/index.html": EDITOR_PAGE,
     "office/rooms/index.html.br": brotliCompressSync(EDITOR_PAGE),
@@ -43,9 +45,10 @@ test("screens get their page, and missing files get 404", async () => {
   expect((await get("/editor")).headers.location).toBe("/editor/");
   expect((await get("/editor/")).body).toBe("the overview");
   expect((await get("/editor/rooms")).body).toBe(EDITOR_PAGE);
+  expect(await get("/editor/gone/")).toMatchObject({ statusCode: 404, body: "no such page" });
   for (const url of [
     "/gone.js",
-    "/editor/gone/",
+    "/editor/gone.js",
     "/photos/0000-full.webp",
     "/photos/..%2Fserver.json",
     "/api/v2/rooms",
@@ -71,6 +74,14 @@ test("files named by their content are kept for ever, and sent precompressed", a
   expect((await get("/photos/00ff-thumb.webp")).headers).toMatchObject({
     ...forEver,
     "content-type": "image/webp",
+  });
+});
+
+test("the service worker may fetch from this site alone, and is never kept unchecked", async () => {
+  const get = await site();
+  expect((await get("/sw.js")).headers).toMatchObject({
+    "content-security-policy": "default-src 'self'",
+    "cache-control": "no-cache",
   });
 });
 

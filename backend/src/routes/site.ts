@@ -1,5 +1,5 @@
-import { readFileSync } from "node:fs";
-import { extname, posix } from "node:path";
+import { existsSync, readFileSync } from "node:fs";
+import { basename, extname, join, posix } from "node:path";
 import fastifyStatic from "@fastify/static";
 import type { FastifyReply } from "fastify";
 import { pageHeaders } from "../security/headers";
@@ -17,6 +17,8 @@ function setSiteHeaders(reply: FastifyReply, sentFile: string) {
   const file = sentFile.replace(/\.(br|gz)$/, "");
   reply.header("cache-control", NAMED_BY_CONTENT.test(file) ? FOREVER : "no-cache");
   if (file.endsWith(".html")) reply.headers(pageHeaders(readFileSync(file, "utf8")));
+  // A service worker runs under the policy that came with its script.
+  if (basename(file) === "sw.js") reply.header("content-security-policy", "default-src 'self'");
 }
 
 // No validators from a file's time and size: every release of a package carries the same time.
@@ -50,7 +52,10 @@ export const backOfficeRoutes: Routes = async (app, { config }) => {
   app.get("/editor", HIDDEN, (_request, reply) => reply.redirect("/editor/"));
   app.get<Wildcard>("/editor/*", HIDDEN, (request, reply) => {
     const path = request.params["*"];
-    return reply.sendFile(extname(path) ? path : posix.join(path, "index.html"));
+    if (extname(path)) return reply.sendFile(path);
+    const page = posix.join("/", path, "index.html");
+    if (existsSync(join(config.backOfficeDir, page))) return reply.sendFile(page);
+    return reply.code(404).sendFile("404.html");
   });
 };
 

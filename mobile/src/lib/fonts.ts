@@ -1,11 +1,13 @@
 import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
 import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
-import Ionicons from "@expo/vector-icons/Ionicons";
+import ionicons from "@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf";
 import { loadAsync } from "expo-font";
+
+export const ICON_FONT = "ionicons";
 
 export const loadFonts = () =>
   loadAsync({
     "Inter-Regular": Inter_400Regular,
     "Inter-SemiBold": Inter_600SemiBold,
-    ...Ionicons.font,
+    [ICON_FONT]: ionicons,
   });
