@@ -92,14 +92,14 @@ describe("unrated visits", () => {
         return ratingGate(agenda.filter(inRoom), now).allowed && !ratings.some(inRoom);
       });
       expect(unrated.map((visit) => visit.roomId).sort()).toEqual(expected);
-      const instants = unrated.map(visitInstant);
+      const instants = unrated.map((visit) => visitInstant(visit, now));
       expect(instants).toEqual([...instants].sort((a, b) => b - a));
     });
     fc.assert(property, { seed: 5 });
   });
 
-  test("“I went” ahead of the planned time dates the visit by the tap", () => {
-    expect(visitInstant({ ...entry("visited", DAY_MS), updatedAt })).toBe(now - DAY_MS);
-    expect(visitInstant({ ...entry("planned", -MINUTE_MS), updatedAt })).toBe(now - MINUTE_MS);
+  test("are dated by their planned time, or by “I went” while that is still ahead", () => {
+    expect(visitInstant({ ...entry("visited", DAY_MS), updatedAt }, now)).toBe(now - DAY_MS);
+    expect(visitInstant({ ...entry("visited", -MINUTE_MS), updatedAt }, now)).toBe(now - MINUTE_MS);
   });
 });

@@ -44,11 +44,9 @@ export function summariseRatings(ratingSpread: number[]): RatingSummary {
 
 type RecordedVisit = Visit & Pick<AgendaEntry, "roomId" | "updatedAt">;
 
-/** When a visit took place. One marked "I went" ahead of its time is dated by that change. */
-export const visitInstant = (visit: RecordedVisit) =>
-  visit.state === "visited"
-    ? Math.min(plannedInstant(visit), Date.parse(visit.updatedAt))
-    : plannedInstant(visit);
+/** When a visit took place. One whose time is still ahead is dated by its "I went". */
+export const visitInstant = (visit: RecordedVisit, now: number) =>
+  plannedInstant(visit) <= now ? plannedInstant(visit) : Date.parse(visit.updatedAt);
 
 /** For each room that may be rated and is not, its latest visit. The latest comes first. */
 export function unratedVisits<Entry extends RecordedVisit>(
@@ -59,7 +57,7 @@ export function unratedVisits<Entry extends RecordedVisit>(
   const covered = new Set(ratings.map(({ roomId }) => roomId));
   return agenda
     .filter((entry) => allowsRating(entry, now))
-    .map((entry) => ({ entry, at: visitInstant(entry) }))
+    .map((entry) => ({ entry, at: visitInstant(entry, now) }))
     .sort((a, b) => b.at - a.at)
     .map(({ entry }) => entry)
     .filter(({ roomId }) => !covered.has(roomId) && covered.add(roomId));

@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { roomSummary } from "@/lib/member/roomSummary";
+import { takeInterruptedAction } from "@/lib/member/signInProgress";
 import { memberSync } from "@/store/memberStore";
 import { NOW, ROOMS, VENUES } from "./catalogue";
 import { fakeApi } from "./fakeApi";
@@ -29,6 +30,17 @@ export const recordOf = (roomId, fields = {}) => ({
   updatedAt: ACCOUNT.createdAt,
   ...fields,
 });
+
+/** An agenda entry marked "I went" yesterday. */
+export const visitTo = (roomId, fields = {}) =>
+  recordOf(roomId, {
+    plannedAt: "2027-01-06T03:00:00.000Z",
+    note: "",
+    state: "visited",
+    ...fields,
+  });
+
+export const ratingOf = (roomId, stars, comment = null) => recordOf(roomId, { stars, comment });
 
 /** An answer of a member call, which always tells the time. */
 export const answer = (data, status = 200) => ({
@@ -98,4 +110,7 @@ export function loseSignal() {
   return () => void (isLost = false);
 }
 
-afterEach(() => memberSync.forgetMember());
+afterEach(async () => {
+  takeInterruptedAction();
+  await memberSync.forgetMember();
+});

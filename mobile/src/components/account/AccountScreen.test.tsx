@@ -83,3 +83,23 @@ test("an account stays when its deletion cannot reach the server", async () => {
   expect(screen.getByText(/^No connection/)).toBeOnTheScreen();
   expect(screen.getByText("ana@example.com")).toBeOnTheScreen();
 });
+
+test("signing out on all devices needs the server's word, then leaves nothing here", async () => {
+  await beMember({ favourites: [recordOf("espejo")] });
+  await saveToken("a-token");
+  await openApp("/account");
+  const regainSignal = loseSignal();
+  await tap(button("Sign out on all devices"));
+  expect(screen.getByText(/^No connection/)).toBeOnTheScreen();
+  expect(screen.getByText("ana@example.com")).toBeOnTheScreen();
+
+  regainSignal();
+  await tap(button("Sign out on all devices"));
+  expect(fakeApi.calls.at(-1)).toMatchObject({
+    path: "/auth/sign-out",
+    body: { everywhere: true },
+  });
+  expect(button("Send me a code")).toBeOnTheScreen();
+  expect((await AsyncStorage.getAllKeys()).filter((key) => key.startsWith("member/"))).toEqual([]);
+  expect(await readToken()).toBeNull();
+});

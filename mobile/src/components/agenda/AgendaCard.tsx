@@ -5,7 +5,7 @@ import { allowsRating } from "@lhf/domain/rating";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { SavedRoomRow } from "@/components/member/SavedRoomRow";
-import { OwnStars } from "@/components/rating/Stars";
+import { RateVisitButton } from "@/components/rating/RateVisitButton";
 import { AppText } from "@/components/ui/AppText";
 import { Badge } from "@/components/ui/Badge";
 import { Button } from "@/components/ui/Button";
@@ -14,7 +14,7 @@ import { tick } from "@/lib/haptics";
 import { openPlan, rateRoom } from "@/lib/member/routes";
 import { cancelVisit, markVisited, saveAgendaEntry } from "@/lib/member/writes";
 import { showToast } from "@/lib/toast";
-import { useMember, useMemberNow } from "@/store/memberStore";
+import { useMemberNow } from "@/store/memberStore";
 import type { Shown } from "@/sync/overlay";
 import { ClosedWarning } from "./ClosedWarning";
 
@@ -28,7 +28,6 @@ export function AgendaCard({ entry, onDelete }: Props) {
   const { room, note } = entry;
   const at = plannedInstant(entry);
   const state = agendaStateAt(entry, now);
-  const stars = useMember(({ ratings }) => ratings.find(({ roomId }) => roomId === room.id)?.stars);
 
   async function went() {
     tick();
@@ -83,15 +82,7 @@ export function AgendaCard({ entry, onDelete }: Props) {
           </View>
         </>
       )}
-      {stars !== undefined && state === "visited" && <OwnStars stars={stars} labelled />}
-      {allowsRating(entry, now) && (
-        <Button
-          kind="secondary"
-          icon="star-outline"
-          label={t("agenda.rate")}
-          onPress={() => rateRoom(room.id)}
-        />
-      )}
+      {allowsRating(entry, now) && <RateVisitButton roomId={room.id} />}
     </View>
   );
 }

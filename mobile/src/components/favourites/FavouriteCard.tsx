@@ -56,19 +56,21 @@ export function FavouriteCard({ favourite }: Props) {
             waiting={favourite.waiting}
             onPress={() => unlessDragged(() => openRoom(room.id))}
           >
-            {room.active && (
+            <View className="min-[360px]:flex-row">
+              {room.active && (
+                <IconButton
+                  look="tinted"
+                  icon="calendar-outline"
+                  label={t("favourites.plan", { name: room.name })}
+                  onPress={() => unlessDragged(() => planVisit(room.id))}
+                />
+              )}
               <IconButton
-                look="tinted"
-                icon="calendar-outline"
-                label={t("favourites.plan", { name: room.name })}
-                onPress={() => unlessDragged(() => planVisit(room.id))}
+                icon="trash-outline"
+                label={t("favourites.remove", { name: room.name })}
+                onPress={() => unlessDragged(() => void remove())}
               />
-            )}
-            <IconButton
-              icon="trash-outline"
-              label={t("favourites.remove", { name: room.name })}
-              onPress={() => unlessDragged(() => void remove())}
-            />
+            </View>
           </SavedRoomRow>
         </View>
       </Swipeable>

@@ -1,6 +1,5 @@
-import { cityDate } from "@lhf/domain/cityTime";
 import type { AgendaEntry } from "@lhf/domain/member";
-import { commentProblem, isStars, MAX_COMMENT_LENGTH, visitInstant } from "@lhf/domain/rating";
+import { commentProblem, isStars, MAX_COMMENT_LENGTH } from "@lhf/domain/rating";
 import { textLength } from "@lhf/domain/text";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -8,13 +7,13 @@ import { View } from "react-native";
 import { Strip } from "@/components/ui/Strip";
 import { TextField } from "@/components/ui/TextField";
 import { useIsHeldUp } from "@/hooks/useIsHeldUp";
-import { formatDate } from "@/i18n/format";
 import { saveRating } from "@/lib/member/writes";
 import { goBack } from "@/lib/navigation";
 import { showToast } from "@/lib/toast";
 import { RateFrame } from "./RateFrame";
 import { StarInput } from "./StarInput";
 import { useRatingDraft } from "./useRatingDraft";
+import { useVisitLine } from "./useVisitLine";
 
 type Props = { visit: AgendaEntry; onDelete?: () => void };
 
@@ -22,6 +21,7 @@ export function RatingForm({ visit, onDelete }: Props) {
   const { t } = useTranslation();
   const { room } = visit;
   const { draft, isResumed, edit, discard } = useRatingDraft(room.id);
+  const visitLine = useVisitLine(visit);
   const isHeldUp = useIsHeldUp();
   const [isSaving, setIsSaving] = useState(false);
   // The form must not change shape as the new rating appears behind it.
@@ -40,7 +40,7 @@ export function RatingForm({ visit, onDelete }: Props) {
   return (
     <RateFrame
       title={t("rating.question", { name: room.name })}
-      subtitle={`${room.venue.name} · ${t("rating.visitOn", { day: formatDate(t, cityDate(visitInstant(visit))) })}`}
+      subtitle={visitLine}
       action={{
         label: t("rating.submit"),
         disabled: !isStars(draft.stars) || problem !== undefined,

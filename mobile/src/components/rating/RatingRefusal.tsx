@@ -34,19 +34,15 @@ export function RatingRefusal({ room, gate, onDelete }: Props) {
     <RateFrame
       title={t("rating.refused")}
       subtitle={t(`rating.why.${gate.reason}`)}
-      action={{ label: t(entry ? "rating.went" : "rating.record"), onPress: open }}
+      action={{ label: t(entry ? "agenda.went" : "rating.record"), onPress: open }}
       onDelete={onDelete}
     >
       <View className="flex-row items-center gap-3 rounded-xl bg-tint p-3">
         <Icon name="calendar-outline" size={24} tone="primary" />
         <View className="flex-1 gap-0.5">
           <AppText strong>
-            {at
-              ? t("rating.plannedFor", {
-                  day: formatDay(t, cityDate(at), today),
-                  time: cityClock(at),
-                })
-              : room.name}
+            {room.name}
+            {at !== undefined && ` · ${formatDay(t, cityDate(at), today)}, ${cityClock(at)}`}
           </AppText>
           <AppText>{t(entry ? "rating.wentHint" : "rating.recordHint")}</AppText>
         </View>

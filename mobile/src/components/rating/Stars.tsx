@@ -28,7 +28,7 @@ export function OwnStars({ stars, labelled }: { stars: number; labelled?: boolea
   const { t } = useTranslation();
   const given = STARS.find((star) => star === stars);
   return (
-    <View className="flex-row flex-wrap items-center gap-x-2">
+    <View className="shrink flex-row flex-wrap items-center gap-x-2">
       {labelled && (
         <AppText aria-hidden strong>
           {t("rating.yours")}

@@ -65,7 +65,7 @@ export const account = defineTexts({
     badEmail: "Escribe un correo, como nombre@ejemplo.com.",
     sendCode: "Enviarme un código",
     or: "o",
-    usePasskey: "Entrar con llave de acceso",
+    usePasskey: "Usar llave de acceso",
     checkMail: "Revisa tu correo",
     codeSent: "Enviamos un código a {{email}}. Sirve durante {{minutes}} minutos.",
     code: "Código de 6 dígitos",
