@@ -10,21 +10,22 @@ import { queryOptions } from "@tanstack/react-query";
 import { isDayCatalogue } from "./answerShapes";
 import { ApiError, request } from "./client";
 import { queryClient } from "./queryClient";
-import { CATALOGUE, savedQuery, saveLater } from "./savedQuery";
+import { CATALOGUE, forgetEtag, savedQuery, saveLater } from "./savedQuery";
 
 /** Catalogue reads may lag a rating by 2 s, and a slow answer arrives up to 10 s later. */
 const RATING_LAG_MS = 12_000;
 const newRatings = new Map<string, { summary: RatingSummary; until: number }>();
 
-function withNewRating(room: Room): Room {
-  const rated = newRatings.get(room.id);
-  return rated && Date.now() < rated.until ? { ...room, ...rated.summary } : room;
-}
+const withNewRating = (room: Room): Room =>
+  newRatings.has(room.id) ? { ...room, ...newRatings.get(room.id)?.summary } : room;
 
-const withNewRatings = <Answer extends DayCatalogue | RoomOnDay>(answer: Answer): Answer =>
-  "room" in answer
+function withNewRatings<Answer extends DayCatalogue | RoomOnDay>(answer: Answer): Answer {
+  for (const [roomId, { until }] of newRatings) if (until <= Date.now()) newRatings.delete(roomId);
+  if (newRatings.size === 0) return answer;
+  return "room" in answer
     ? { ...answer, room: withNewRating(answer.room) }
     : { ...answer, rooms: answer.rooms.map(withNewRating) };
+}
 
 export const desiresQuery = savedQuery<Desire[]>("desires", "/desires");
 
@@ -69,6 +70,7 @@ export function applyRatingSummary(
     if (!name || !state.data || (kind !== "day" && !name.startsWith(`room/${roomId}/`))) continue;
     const amended = withNewRatings(state.data as DayCatalogue | RoomOnDay);
     queryClient.setQueryData(queryKey, amended, { updatedAt: state.dataUpdatedAt });
+    forgetEtag(name);
     saveLater(name, amended, state.dataUpdatedAt);
   }
 }

@@ -46,6 +46,9 @@ function forgetSurplus(justLoaded: string) {
   }
 }
 
+/** For an answer changed on the device: the server may return to what its ETag stood for. */
+export const forgetEtag = (name: string) => void etags.delete(name);
+
 export function saveLater(name: string, data: unknown, savedAt: number) {
   const etag = etags.get(name);
   // After the paint: turning a day into text takes longer than a frame.
@@ -66,7 +69,7 @@ async function revalidate<Answer>(name: string, url: string, amend: (answer: Ans
   }
   if (!KINDS[kindOf(name)].isSound(response.data)) throw new ApiError(0, "offline");
   const answer = amend(response.data);
-  etags.set(name, response.headers.etag);
+  etags.set(name, answer === response.data ? response.headers.etag : undefined);
   saveLater(name, answer, Date.now());
   forgetSurplus(name);
   return answer;

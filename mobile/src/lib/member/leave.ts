@@ -1,5 +1,6 @@
 import { Image } from "expo-image";
 import { endSessions, eraseAccount, PASSKEYS_KEY } from "@/api/account";
+import { refreshCatalogue } from "@/api/catalogue";
 import { queryClient } from "@/api/queryClient";
 import { CATALOGUE, saveLater } from "@/api/savedQuery";
 import { clearAnswers } from "@/storage/answerCache";
@@ -9,6 +10,9 @@ import { usePositionStore } from "@/store/positionStore";
 import { usePreferencesStore } from "@/store/preferencesStore";
 import { useSearchStore } from "@/store/searchStore";
 import { dropOrphanToken } from "./lifecycle";
+
+/** The catalogue shows within this time that a deleted account's ratings are gone. */
+const AVERAGES_LAG_MS = 2_000;
 
 /** Keeps the days' catalogues, which say nothing of who looked at them. */
 async function forgetViewedRooms() {
@@ -51,4 +55,5 @@ export async function signOutEverywhere() {
 export async function deleteAccount() {
   await eraseAccount();
   await forgetMember();
+  setTimeout(refreshCatalogue, AVERAGES_LAG_MS);
 }
