@@ -16,6 +16,10 @@ test("rows stored in version 1 open with their records, queue and refusals", asy
     preferences: { distanceKm: 5, layout: "map" },
     pending: [{ op: "delete" }, { op: "create" }, { entity: "agenda" }, { entity: "preferences" }],
     refused: [{ payload: { comment: "Sin visita" }, refusal: { code: "rating_not_allowed" } }],
+    jottings: {
+      "rating-draft/luna-jacuzzi": { stars: 0, comment: "A medias" },
+      "dismissed-visits": ["218c3a4e-9378-46bf-b3c6-3cf881a5ed2b"],
+    },
   });
 });
 

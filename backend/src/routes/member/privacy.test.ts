@@ -90,8 +90,13 @@ test("another member's ids reveal and change nothing", async () => {
     await beto.delete(`/me/agenda/${ENTRY}?${later}`),
     await beto.delete(`/me/favourites/${ROOM}?${later}`),
     await beto.delete(`/rooms/${ROOM}/rating?${later}`),
-    await clientOf(backend.app).get(`/rooms/${ROOM}`),
+    await beto.put(`/rooms/${ROOM}/rating`, { id: ENTRY, stars: 1 }),
+    await beto.get("/me/ratings"),
   ];
+  await backend.context.catalogue.refresh();
+  const guest = clientOf(backend.app);
+  answers.push(await guest.get(`/rooms/${ROOM}`), await guest.get("/rooms"));
+  expect(answers.at(-2).json().room.ratingSpread[3]).toBe(1);
   for (const { body } of answers)
     expect(body).not.toMatch(new RegExp(`secret|ana@|${ana.user.id}`));
   expect(await listsOf(ana)).toEqual(before);
