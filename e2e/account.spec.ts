@@ -1,20 +1,15 @@
 import { randomUUID } from "node:crypto";
-import { button, firstVisit, onServer, signIn, startAsMember } from "./support/member";
+import { plugInAuthenticator } from "./support/authenticator";
+import { expectAccessible } from "./support/axe";
+import {
+  button,
+  firstVisit,
+  onServer,
+  signIn,
+  startAsMember,
+  writeAsMember,
+} from "./support/member";
 import { expect, test } from "./support/test";
-
-async function plugInAuthenticator(page) {
-  const devtools = await page.context().newCDPSession(page);
-  await devtools.send("WebAuthn.enable");
-  await devtools.send("WebAuthn.addVirtualAuthenticator", {
-    options: {
-      protocol: "ctap2",
-      transport: "internal",
-      hasResidentKey: true,
-      hasUserVerification: true,
-      isUserVerified: true,
-    },
-  });
-}
 
 test("registering can create a passkey on the way", async ({ page, standIn }) => {
   await plugInAuthenticator(page);
@@ -102,4 +97,65 @@ test("a guest's tap on Plan goes on after sign-in; the visit reads without a ser
   await page.goto("/agenda");
   await expect(page.getByRole("heading", { name: "Wed 17 Mar" })).toBeVisible();
   await expect(page.getByText("<b>Flowers</b>")).toBeVisible();
+});
+
+test("a reload while fetching the code keeps the code's step and the guest's action", async ({
+  page,
+  standIn,
+}) => {
+  async function signInWithReload(email) {
+    await page.getByLabel("E-mail", { exact: true }).fill(email);
+    await button(page, "Send me a code").click();
+    await page.getByLabel("6-digit code").waitFor();
+    await page.reload();
+    await page.getByLabel("6-digit code").fill(await standIn.codeFor(email));
+    await button(page, "Sign in").click();
+  }
+  const heart = page.getByRole("checkbox", { name: "Favourite Suite Luna" });
+  await firstVisit(page, "/results?desires=jacuzzi");
+  await heart.click();
+  await signInWithReload("ana@example.mx");
+  await expect(heart).toBeChecked();
+  expect(await page.evaluate(() => JSON.stringify(sessionStorage))).not.toMatch(/ana@|luna/);
+
+  await page.goto("/account");
+  await button(page, "Sign out").click();
+  await button(page, "Send me a code").waitFor();
+  await page.goto("/room/luna-neon");
+  await button(page, "Rate").click();
+  await signInWithReload("bea@example.mx");
+  await expect(page.getByText("You can rate after a visit")).toBeVisible();
+  await button(page, "Cancel").click();
+  await expect(page).toHaveURL(/room\/luna-neon$/);
+});
+
+test("member screens pass axe, as a guest and with records", async ({ page, standIn }) => {
+  await firstVisit(page, "/account");
+  await button(page, "Send me a code").waitFor();
+  await expectAccessible(page);
+  await signIn(page, standIn);
+  for (const roomId of ["luna-jacuzzi", "luna-neon"]) {
+    const record = { id: randomUUID(), roomId };
+    await writeAsMember(page, "POST", "/me/favourites", record);
+    await writeAsMember(page, "POST", "/me/agenda", {
+      ...record,
+      plannedAt: "2027-03-17T05:00:00Z",
+      state: "visited",
+    });
+  }
+  await writeAsMember(page, "PUT", "/rooms/luna-neon/rating", { id: randomUUID(), stars: 4 });
+  for (const [path, text] of Object.entries({
+    "/account": "ana@example.mx",
+    "/favourites": "Suite Luna",
+    "/agenda": "Suite Luna",
+    "/plan?roomId=luna-jacuzzi": "Suite Luna",
+    "/ratings": "Very good",
+    "/": "How was your last visit?",
+    "/settings": "Sign out",
+    "/privacy": "Privacy",
+  })) {
+    await page.goto(path);
+    await page.getByText(text).filter({ visible: true }).first().waitFor();
+    await expectAccessible(page);
+  }
 });

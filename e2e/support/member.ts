@@ -25,8 +25,16 @@ export async function signIn(page: Page, standIn: StandIn, email = "ana@example.
 export async function startAsMember(page: Page, standIn: StandIn, email?: string) {
   await firstVisit(page, "/account");
   await signIn(page, standIn, email);
+  // A new account's first change is the device's preferences, which no test means to count.
+  await page.waitForFunction(() => !Object.keys(localStorage).join().includes("member/change/"));
 }
 
 /** What the server holds for the browser's member. */
 export const onServer = async (page: Page, list: string): Promise<unknown> =>
   (await page.request.get(`/api/v1/me/${list}`)).json();
+
+/** Writes as the browser's member would from another device. */
+export async function writeAsMember(page: Page, method: string, path: string, data?: object) {
+  const headers = { origin: new URL(page.url()).origin };
+  await expect(await page.request.fetch(`/api/v1${path}`, { method, headers, data })).toBeOK();
+}
