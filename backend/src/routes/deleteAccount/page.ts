@@ -36,7 +36,7 @@ export function deleteAccountPage(language: Language) {
   <meta charset="utf-8">
   <meta name="viewport" content="width=device-width, initial-scale=1">
   <title>${text.title} · ${NEUTRAL_NAME}</title>
-  <link rel="icon" href="/favicon.svg">
+  <link rel="icon" href="data:,">
   <style>${STYLE}</style>
 </head>
 <body>

@@ -14,7 +14,7 @@ const en = {
   erased:
     "At once and for good: your e-mail, phone, passkeys, sessions, preferences, favourites, agenda and ratings. We send no message about it.",
   keptTitle: "What remains",
-  kept: "Copies in our backups, which are deleted within 30 days. If you are signed in on another device, sign out there to erase what it saved.",
+  kept: "Copies in our backups, which are deleted within 30 days. Another device of yours erases its copy when it next opens the app online.",
   privacy: "Privacy notice",
 };
 
@@ -32,7 +32,7 @@ const es: typeof en = {
   erased:
     "Al momento y para siempre: tu correo, teléfono, llaves de acceso, sesiones, preferencias, favoritos, agenda y calificaciones. No te enviamos ningún aviso.",
   keptTitle: "Qué queda",
-  kept: "Las copias en nuestros respaldos, que se borran en un máximo de 30 días. Si entraste en otro dispositivo, cierra sesión ahí para borrar lo que guardó.",
+  kept: "Las copias en nuestros respaldos, que se borran en un máximo de 30 días. Tus otros dispositivos borran su copia la próxima vez que abran la app con conexión.",
   privacy: "Aviso de privacidad",
 };
 
