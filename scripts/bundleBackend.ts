@@ -14,7 +14,10 @@ const REQUIRE = `const require = process.getBuiltinModule("module").createRequir
 export const bundleBackend = (outdir: string) =>
   build({
     absWorkingDir: ROOT,
-    entryPoints: { cli: "backend/src/cli/main.ts" },
+    entryPoints: {
+      cli: "backend/src/cli/main.ts",
+      sheetWorker: "backend/src/sheets/files/sheetWorker.ts",
+    },
     outdir,
     bundle: true,
     splitting: true,

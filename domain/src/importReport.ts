@@ -33,12 +33,14 @@ export type NoteList = { total: number; first: ImportNote[] };
 
 export type ChangeCounts = { added: number; changed: number; removed: number; unchanged: number };
 
+export type SheetRead = { name: string; kind: SheetKind; rows: number };
+
 export type ImportReport = {
   /** `checked` is a dry run without problems. Only `applied` has written anything. */
   outcome: "checked" | "applied" | "refused";
   /** What must be allowed before these files apply. A dry run reports it and is not refused. */
   needs: { allowClear: boolean; replaceDemo: boolean };
-  sheets: { name: string; kind: SheetKind; rows: number }[];
+  sheets: SheetRead[];
   counts: Record<SheetKind, ChangeCounts>;
   problems: NoteList;
   /** Stored values that the files would empty. */

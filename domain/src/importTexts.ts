@@ -1,4 +1,12 @@
-import type { ImportNote, ImportPhase, SheetKind, SheetPlace } from "./importReport";
+import { STANDARD_DESIRES } from "./desires";
+import type {
+  ImportNote,
+  ImportPhase,
+  NoteParams,
+  SheetKind,
+  SheetPlace,
+  SheetRead,
+} from "./importReport";
 import { VALUE_PROBLEMS } from "./importValueTexts";
 
 export type ReportLanguage = "en" | "es";
@@ -76,8 +84,8 @@ const FINDINGS = {
   ],
   columns_ignored: ["Columns not read: {names}.", "Columnas no leídas: {names}."],
   row_ignored: [
-    "Not read, as it looks like a note or a total: “{value}”.",
-    "No se leyó, pues parece una nota o un total: “{value}”.",
+    "Not read, as it looks like a title, a note or a total: “{value}”.",
+    "No se leyó, pues parece un título, una nota o un total: “{value}”.",
   ],
   sheet_ignored: [
     "Not read: it has no catalogue headers.",
@@ -120,10 +128,30 @@ const inLanguage = (wording: Wording, language: ReportLanguage) =>
 export const importTerm = (term: keyof typeof TERMS, language: ReportLanguage) =>
   inLanguage(TERMS[term], language);
 
+function paramText(name: string, value: NoteParams[string] | undefined, language: ReportLanguage) {
+  // Mexico groups thousands as English does.
+  if (name === "limit" || name === "count") return Number(value).toLocaleString("en");
+  const zone = name === "zone" && STANDARD_DESIRES.find(({ id }) => id === value);
+  return zone ? inLanguage([zone.label, zone.labelEs], language) : String(value);
+}
+
 export const describeNote = ({ code, params }: ImportNote, language: ReportLanguage) =>
   inLanguage(NOTES[code], language).replace(/\{(\w+)\}/g, (_, name: string) =>
-    String(params[name]),
+    paramText(name, params[name], language),
   );
+
+/** `march.csv: read as prices (rows: 1,200)`. */
+export function describeSheet({ name, kind, rows }: SheetRead, language: ReportLanguage) {
+  const what = importTerm(kind, language).toLowerCase();
+  const count = rows.toLocaleString("en");
+  return inLanguage(
+    [
+      `${name}: read as ${what} (rows: ${count})`,
+      `${name}: se leyó como ${what} (filas: ${count})`,
+    ],
+    language,
+  );
+}
 
 /** `rooms.csv, row 4, column moods`; empty for a note on the import as a whole. */
 export const describePlace = ({ sheet, row, column }: SheetPlace, language: ReportLanguage) =>

@@ -21,8 +21,8 @@ export const VALUE_PROBLEMS = {
     "“{value}” no es un número entero de 0 a {max}.",
   ],
   shortened_number: [
-    "The spreadsheet has shortened this number to “{value}”. Type it again as text.",
-    "La hoja de cálculo abrevió este número a “{value}”. Escríbelo de nuevo como texto.",
+    "The spreadsheet has shortened this number to “{value}”. Type it again in full.",
+    "La hoja de cálculo abrevió este número a “{value}”. Escríbelo de nuevo completo.",
   ],
   required_for_new: [
     "“{key}” is new, so it needs a value for “{name}”.",

@@ -1,5 +1,6 @@
 /** Stored records as the cells of a sheet: what export writes, and what import compares. */
 import type { Desire, Venue } from "@lhf/domain/catalogue";
+import { defaultStayLabel } from "@lhf/domain/catalogueRules";
 import type { RoomRecord } from "../repositories/catalogueWrites";
 import { dayHoursText } from "./cells/hours";
 import { joinList } from "./cells/text";
@@ -49,7 +50,10 @@ export const roomCells = (room: RoomRecord): Cells => ({
   attractions: room.attractions.join(", "),
   // With the space, no spreadsheet takes `4,12` for a decimal number.
   stay_hours: room.stayOptions.map((stay) => stay.hours).join(", "),
-  stay_labels: joinList(room.stayOptions.map((stay) => stay.label)),
+  // Written out, `4 h` would stay behind as the label when an editor makes the stay 6 hours.
+  stay_labels: room.stayOptions.every(({ hours, label }) => label === defaultStayLabel(hours))
+    ? ""
+    : joinList(room.stayOptions.map((stay) => stay.label)),
   photos: room.photoIds.map(photoFileName).join(", "),
   active: room.active ? "yes" : "no",
 });

@@ -6,19 +6,21 @@ import {
   type ImportReport,
   type NoteList,
 } from "@lhf/domain/importReport";
-import { describeNote, describePlace, importTerm } from "@lhf/domain/importTexts";
+import { describeNote, describePlace, describeSheet, importTerm } from "@lhf/domain/importTexts";
 import type { AddCommand, Terminal } from "../command";
 
 const PROGRESS_EVERY_MS = 1_000;
 /** An applied import repeats little; a dry run is there to be read. */
 const NOTES_ONCE_APPLIED = 10;
 
+/** What a file holds must not steer the terminal. */
+const printable = (line: string) => line.replace(/\p{Cc}/gu, " ");
+
 function noteLines(title: string, { total, first }: NoteList, limit = Infinity) {
   if (total === 0) return [];
   const lines = first.slice(0, limit).map((note) => {
     const parts = [describePlace(note, "en"), describeNote(note, "en")];
-    // Cells are quoted, and must not steer the terminal.
-    return `  ${parts.filter(Boolean).join(": ")}`.replace(/\p{Cc}/gu, " ");
+    return printable(`  ${parts.filter(Boolean).join(": ")}`);
   });
   const rest = total - lines.length;
   return [`${title} (${total}):`, ...lines, ...(rest > 0 ? [`  …and ${rest} more.`] : [])];
@@ -48,6 +50,7 @@ function show(report: ImportReport, options: ImportOptions, { print, report: war
     ...(report.needs.replaceDemo && !options.replaceDemo ? ["--replace-demo"] : []),
   ];
   const lines = [
+    ...report.sheets.map((sheet) => printable(describeSheet(sheet, "en"))),
     ...noteLines("Changes", report.changes, limit),
     ...noteLines("Notices", report.notices, limit),
     ...noteLines("Emptied", report.clears, limit),

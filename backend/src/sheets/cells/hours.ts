@@ -7,7 +7,7 @@ export const ALL_DAY = "24h";
 export const CLOSED = "closed";
 
 const namedHours = vocabulary([
-  [ALL_DAY, "24h, 24, 24 hr, 24 hrs, 24 hs, 24 hours, 24 horas, 24/7, all day, todo el día"],
+  [ALL_DAY, "24h, 24, 24:00, 24 hr, 24 hrs, 24 hs, 24 hours, 24 horas, 24/7, all day, todo el día"],
   [ALL_DAY, "abierto 24 horas, abierto las 24 horas, open 24 hours"],
   [CLOSED, "closed, cerrado, cerrada"],
 ]);

@@ -37,7 +37,7 @@ export const readDegrees: CellReader<number> = (value) => {
 };
 
 export const readStay: CellReader<number> = (value) => {
-  const hours = Number(/^(\d+)(?:[.,]0+)?\s*(?:h|hrs?|hs|hours?|horas?)?\.?$/i.exec(value)?.[1]);
+  const hours = Number(/^(\d+)(?:[.,:]0+)?\s*(?:h|hrs?|hs|hours?|horas?)?\.?$/i.exec(value)?.[1]);
   return isStayHours(hours) ? hours : new Flaw("not_a_stay", { value, ...STAY_HOURS });
 };
 

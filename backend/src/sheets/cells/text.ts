@@ -1,6 +1,7 @@
 import { CATALOGUE_LIMITS, isCatalogueId, slugOf, tidyLine } from "@lhf/domain/catalogueRules";
 import { textLength } from "@lhf/domain/text";
 import Papa from "papaparse";
+import { withoutSpaceBeforeQuotes } from "../files/quotes";
 import { Flaw } from "../findings";
 
 /** Gets a trimmed cell that is not empty. */
@@ -22,13 +23,23 @@ export function vocabulary<Value>(entries: readonly (readonly [Value, string])[]
 
 // What Spanish letters turn into when a file has been saved in the wrong character set.
 const LOST_OR_DOUBLED = /[\ufffd\x80-\x9f]|[ÃÂ][\xa0-\xbf‘’“”‰šœ]|â€|\p{Cs}/u;
-const MAC_OR_DOS = /\p{L}[‡Ž„ƒ‚†¢£¤¥]|\p{Ll}[—–¡œŸ]\p{Ll}|\p{Ll}{2}’[anor]|\p{Lu}[çêîòµàÖ]\p{Lu}/u;
+const ESCAPE = "\x1b";
+
+const MAC_OR_DOS = [
+  /[‡Ž„ƒ‚†¢£¤¥Ÿœµš]/u, // á é ú ü Ñ É on a Mac; é ó ú ñ Ñ Á Ü under DOS
+  /\p{L}[—–¡\xa0]+\p{Ll}|\p{Ll}[—–¡\xa0](?!\S)|(?<!\S)[—–¡]\p{Ll}/u, // ó ñ; í á
+  /(?<!(?<!\p{L})[dDlLO])’(?!s(?!\p{L}))/u, // í on a Mac, but not d’Or or Lover’s
+  /(?<!\p{L})[çêîòàÖ]\p{L}|\p{Lu}[çêîòàéÖ](?!\p{Ll})(?<=\p{Lu}\p{Lu}.|.(?=\p{Lu}))/u, // Á Í Ó Ú
+];
+
+/** Whether text read as Windows-1252 has Spanish letters of Excel's Macintosh or MS-DOS formats. */
+export const isMacOrDosText = (text: string) => MAC_OR_DOS.some((sign) => sign.test(text));
 
 export const readText =
   (limit: number): CellReader<string> =>
   (typed) => {
     if (typed.length > limit * 8) return new Flaw("too_long", { limit });
-    if (LOST_OR_DOUBLED.test(typed) || MAC_OR_DOS.test(typed)) {
+    if (LOST_OR_DOUBLED.test(typed) || typed.includes(ESCAPE)) {
       return new Flaw("garbled_text", { value: typed });
     }
     const text = tidyLine(typed);
@@ -58,7 +69,7 @@ export const readYesNo: CellReader<boolean> = (value) =>
 export const joinList = (items: readonly string[]) => Papa.unparse([[...items]]);
 
 export const splitList = (text: string) =>
-  Papa.parse<string[]>(text.replace(/(^|,)\s+"/g, '$1"'), { delimiter: "," })
+  Papa.parse<string[]>(withoutSpaceBeforeQuotes(text, ","), { delimiter: "," })
     .data.flat()
     .map((item) => item.trim())
     .filter(Boolean);

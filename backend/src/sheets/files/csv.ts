@@ -1,25 +1,16 @@
 import { Readable } from "node:stream";
 import { setImmediate } from "node:timers/promises";
-import iconv from "iconv-lite";
-import { chardet } from "jschardet";
 import Papa from "papaparse";
 import { FileRefusal } from "../findings";
+import { convert } from "./background";
 import { HEAD_ROWS, ROWS_PER_PAUSE, type Grid, type Rows } from "./grid";
+import { withoutSpaceBeforeQuotes } from "./quotes";
 
-const ENCODINGS = ["utf-8", "utf-8-sig", "utf-16", "utf-16-le", "utf-16-be", "windows-1252"];
+const LARGE_BYTES = 4 * 1024 * 1024;
 const DELIMITERS = [",", ";", "\t", "|"];
 const SLICE_LENGTH = 64 * 1024;
 /** No row is this many slices long, unless a quotation mark was left open. */
 const MAX_SLICES_PER_ROW = 16;
-
-// The detector calls UTF-8 with a byte-order mark `utf-8-sig`, a name that iconv does not know.
-const decode = (bytes: Buffer) =>
-  iconv.decode(
-    bytes,
-    chardet
-      .detect(bytes, { includeEncodings: ENCODINGS, maxBytes: bytes.length || 1 })
-      .encoding!.replace(/-sig$/i, ""),
-  );
 
 // A leading apostrophe keeps a spreadsheet from running text as a formula.
 const FORMULA = /^'*[=+\-@]/;
@@ -38,15 +29,14 @@ export async function csvFile(rows: Rows): Promise<Buffer> {
   return Buffer.concat(parts);
 }
 
-function gridOf(name: string, text: string, delimiter: string, weight: number): Grid {
+function gridOf(name: string, typed: string, delimiter: string, weight: number) {
   const dialect = { delimiter, newline: "\n" as const };
-  const head = Papa.parse<string[]>(text.slice(0, SLICE_LENGTH), {
-    ...dialect,
-    preview: HEAD_ROWS,
-  }).data;
+  const top = withoutSpaceBeforeQuotes(typed.slice(0, SLICE_LENGTH), delimiter);
+  const head = Papa.parse<string[]>(top, { ...dialect, preview: HEAD_ROWS }).data;
 
   const eachRow: Grid["eachRow"] = (visit, advance) =>
     new Promise((resolve, reject) => {
+      const text = withoutSpaceBeforeQuotes(typed, delimiter);
       async function* slices() {
         for (let start = 0; start < text.length; start += SLICE_LENGTH) {
           await setImmediate();
@@ -82,10 +72,14 @@ function gridOf(name: string, text: string, delimiter: string, weight: number): 
 }
 
 /** The file as each delimiter would split it. The headers then tell which is meant. */
-export function csvReadings(name: string, bytes: Buffer): Grid[] {
-  const text = decode(bytes).replace(/\r+\n?/g, "\n");
+export async function csvReadings(name: string, bytes: Buffer): Promise<Grid[]> {
+  const isLarge = bytes.length > LARGE_BYTES;
+  const { text, isUnicode } = await convert({ name: "decodeText", input: bytes }, { isLarge });
   if (text.slice(0, SLICE_LENGTH).includes("\0")) {
     throw new FileRefusal({ sheet: name }, "unreadable_file");
   }
-  return DELIMITERS.map((delimiter) => gridOf(name, text, delimiter, bytes.length));
+  return DELIMITERS.map((delimiter) => ({
+    ...gridOf(name, text, delimiter, bytes.length),
+    isUnicode,
+  }));
 }

@@ -24,14 +24,17 @@ const SHEET = /\.(csv|tsv|txt|xls[xm]?|ods|numbers)$/i;
 const CLUTTER = /(^|\/)(\.|~\$|__MACOSX\/|diccionario_de_datos\/|metadatos\/)/;
 
 async function onDisk(file: string, name: string): Promise<SourceFile> {
-  return { name, size: (await stat(file)).size, read: () => readFile(file) };
+  const stats = await stat(file);
+  // A pipe tells no size, so it could not be held to the limits.
+  if (!stats.isFile()) throw new FileRefusal({ sheet: name }, "unreadable_file");
+  return { name, size: stats.size, read: () => readFile(file) };
 }
 
 async function folderContents(folder: string, allowance: Allowance) {
   const entries = await readdir(folder, { recursive: true, withFileTypes: true });
   allowance.spendFiles(entries.length);
   const files = entries
-    .filter((entry) => !entry.isDirectory())
+    .filter((entry) => !entry.isDirectory() && (isPhotoName(entry.name) || SHEET.test(entry.name)))
     .map((entry) => path.join(entry.parentPath, entry.name))
     .sort();
   return Promise.all(
@@ -65,9 +68,8 @@ export async function gatherFiles(
       for (const file of contents ?? [await onDisk(input.path, input.name)]) {
         if (contents && CLUTTER.test(file.name)) continue;
         if (isPhotoName(file.name)) gathered.photos.push(file);
-        else if (!contents) gathered.sheets.push({ ...file, optional: false });
-        else if (SHEET.test(file.name)) {
-          gathered.sheets.push({ ...file, optional: /\.txt$/i.test(file.name) });
+        else if (!contents || SHEET.test(file.name)) {
+          gathered.sheets.push({ ...file, optional: Boolean(contents) });
         }
       }
     } catch (error) {

@@ -11,6 +11,8 @@ export type Grid = {
   name: string;
   /** Of a CSV file. */
   delimiter?: string;
+  /** If not, its letters may have been saved in another character set than they were read in. */
+  isUnicode: boolean;
   head: string[][];
   /**
    * Visits every row from row 1, pausing often so that the server keeps answering. `advance` is

@@ -1,3 +1,4 @@
+import { isUtf8 } from "node:buffer";
 import { buffer } from "node:stream/consumers";
 import type { ZipFile } from "yauzl";
 import type { Allowance } from "./allowance";
@@ -14,7 +15,10 @@ export async function zipContents(zip: ZipFile, allowance: Allowance): Promise<S
   for await (const entry of zip.eachEntry()) {
     if (entry.fileName.endsWith("/")) continue;
     files.push({
-      name: entry.fileName,
+      // A Mac zips names as UTF-8 without saying so.
+      name: isUtf8(entry.fileNameRaw)
+        ? entry.fileNameRaw.toString().replaceAll("\\", "/")
+        : entry.fileName,
       size: entry.uncompressedSize,
       read: async () => buffer(await zip.openReadStreamPromise(entry)),
     });

@@ -83,6 +83,7 @@ export class PlannedTable<Item extends { id: string }, Values extends object> {
   /** Ids whose rows have problems. What refers to them is not reported on top of that. */
   readonly flawedIds = new Set<string>();
   readonly #entries = new Map<string, Entry<Values>>();
+  readonly #byLowerCase: Map<string, string>;
 
   constructor(
     stored: readonly Item[],
@@ -90,9 +91,17 @@ export class PlannedTable<Item extends { id: string }, Values extends object> {
     private readonly findings: Findings,
   ) {
     this.after = new Map(stored.map((item) => [item.id, item]));
+    this.#byLowerCase = new Map(stored.map(({ id }) => [id.toLowerCase(), id]));
   }
 
-  take(id: string, draft: Draft<Values>) {
+  /** A spreadsheet likes to capitalise a cell, which must not make a second record. */
+  #idMeantBy(typed: string) {
+    if (this.after.has(typed)) return typed;
+    return this.#byLowerCase.get(typed.toLowerCase()) ?? typed;
+  }
+
+  take(typedId: string, draft: Draft<Values>) {
+    const id = this.#idMeantBy(typedId);
     if (!this.#entries.has(id)) this.#entries.set(id, new Entry(id, draft.origin, this.findings));
     this.#entries.get(id)!.take(draft);
   }

@@ -87,7 +87,7 @@ export function planVenues(drafts: VenueDraft[], stored: Venue[], findings: Find
 
 /** Reads a cell that names a venue by its id or, where only one has it, by its name. */
 export function venueReader({ after, flawedIds }: PlannedVenues) {
-  const namesakes = indexBy(after.values(), (venue) => [nameKey(venue.name)]);
+  const namesakes = indexBy(after.values(), ({ id, name }) => [id, name].map(nameKey));
   return (value: string) => {
     if (after.has(value) || flawedIds.has(value)) return value;
     const [venue, another] = namesakes.get(nameKey(value)) ?? [];

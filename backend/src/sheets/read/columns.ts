@@ -77,6 +77,14 @@ const kindNamed = vocabulary<SheetKind>([
   ["prices", "prices, precios, tarifas"],
 ]);
 
+export const kindInName = (sheetName: string) =>
+  sheetName
+    .split(/[^\p{L}]+/u)
+    .map(kindNamed)
+    .findLast(Boolean);
+
+export const PRICE_FIELDS = ["room_id", "date", "stay_hours", "amount"];
+
 const lookUps = SHEET_KINDS.map((kind) => {
   const fields = Object.entries<string>(HEADERS[kind]).map(([field, headers]) => {
     const [exact, loose = field] = headers.split(";");
@@ -120,10 +128,10 @@ export function matchHeader(cells: readonly string[], sheetName: string): Header
   });
   const most = Math.max(...matches.map((match) => match.positions.size));
   if (most < 2) return undefined;
+  const hint = kindInName(sheetName);
+  // A price list often repeats its rooms' columns for the reader, and is still a price list.
+  const prices = matches.find(({ positions }) => PRICE_FIELDS.every((one) => positions.has(one)));
+  if (prices && hint !== "rooms") return prices;
   const best = matches.filter((match) => match.positions.size === most);
-  const hint = sheetName
-    .split(/[^\p{L}]+/u)
-    .map(kindNamed)
-    .findLast(Boolean);
   return best.find((match) => match.kind === hint) ?? { ...best[0]!, tied: best.length > 1 };
 }

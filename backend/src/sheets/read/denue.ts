@@ -3,7 +3,7 @@ import type { Row } from "./row";
 /** SCIAN's group of hotels, motels and the like. */
 const LODGING = "7211";
 const NO_VALUE = /^(0|s\/?n|ninguno|sin (nombre|referencia|n[uú]mero))$/i;
-const SMALL_WORDS = /(?<=\S )(De|Del|La|Las|Los|El|Y|A|Al|En)(?= )/g;
+const SMALL_WORDS = /(?<=\S\S,? )(De|Del|Y|A|Al|En)( (La|Las|Los))?(?= )|(?<= )De(?= )/g;
 const ROMAN_OR_LEGAL = /(?<![\p{L}])(Ii|Iii|Iv|Vi|Vii|Viii|Ix|Xx|Xxi|Sa|Cv)(?![\p{L}])/gu;
 
 export const isDirectoryRow = (row: Row<"venues">) => row.has("street") || row.has("activity");
@@ -33,10 +33,10 @@ export function directoryAddress(row: Row<"venues">): string {
   const number = part("street_number").replace(/\.0$/, "");
   // A spreadsheet drops a postcode's leading zero.
   const postcode = part("postcode").replace(/^\d{4}$/, "0$&");
+  const way = inTitleCase(joined(" ", namesItsType ? "" : type, street).toUpperCase());
   return joined(
     ", ",
-    street &&
-      joined(" ", namesItsType ? "" : type, street, number, number && part("street_letter")),
+    street && joined(" ", way, number, number && part("street_letter")),
     part("neighbourhood"),
     joined(" ", postcode, part("borough")),
   );

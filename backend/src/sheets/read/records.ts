@@ -56,12 +56,7 @@ const readZone: CellReader<Zone> = (value) =>
   zoneNamed(value.replace(/^zona\s/i, "")) ?? new Flaw("unknown_zone", { value });
 
 const readAddress = readText(CATALOGUE_LIMITS.addressLength);
-
-const readPhone: CellReader<string> = (value) =>
-  // A spreadsheet shortens a long number to 5.25512E+11, and the digits are gone.
-  /^\d[.,]\d+e\+?\d+$/i.test(value)
-    ? new Flaw("shortened_number", { value })
-    : readText(CATALOGUE_LIMITS.phoneLength)(value);
+const readPhone = readText(CATALOGUE_LIMITS.phoneLength);
 
 const readPhotoNames: CellReader<string[]> = (value) => {
   const names = splitList(value.replace(/(\.\w{3,4})\s*[;|]/g, "$1,"));

@@ -1,9 +1,14 @@
 import type { SheetKind, SheetPlace } from "@lhf/domain/importReport";
-import type { CellReader } from "../cells/text";
+import { isMacOrDosText, type CellReader } from "../cells/text";
 import { Flaw, type Findings } from "../findings";
 import type { Field } from "./columns";
 
-export type SheetLayout = { name: string; headers: string[]; positions: Map<string, number> };
+export type SheetLayout = {
+  name: string;
+  headers: string[];
+  positions: Map<string, number>;
+  isUnicode: boolean;
+};
 
 /** Where a record was read. */
 export type Origin = { layout: SheetLayout; row: number };
@@ -15,6 +20,12 @@ export function placeOf({ layout, row }: Origin, field?: string): SheetPlace {
 
 const SPREADSHEET_ERROR =
   /^#[¡¿]?(N\/[AD]|REF!|VALUE!|VALOR!|DIV\/0!|NAME\?|NOMBRE\?|NUM!|NULL!|#+)$/;
+
+// How a spreadsheet saves a number that is too long for its column. The digits are gone.
+const SHORTENED_NUMBER = /^-?\d(?:[.,]\d+)?E\+\d+$/i;
+
+const FREE_TEXT = new Set(["name", "address", "label", "label_es", "stay_labels"]);
+const NUMBERS = new Set(["amount", "lat", "lon", "phone", "order"]);
 
 export class Row<Kind extends SheetKind> implements Origin {
   /** Whether a problem has been reported in this row. */
@@ -41,14 +52,25 @@ export class Row<Kind extends SheetKind> implements Origin {
     if (!this.has(field)) return undefined;
     const text = this.text(field);
     if (!text) return null;
-    const broken = text[0] === "#" && SPREADSHEET_ERROR.test(text);
-    const value = broken ? new Flaw("formula_error") : read(text);
+    const value = this.#damageTo(field, text) ?? read(text);
     return value instanceof Flaw ? this.refuse(field, value) : value;
   }
 
   required<Value>(field: Field<Kind>, read: CellReader<Value>): Value | undefined {
     const value = this.optional(field, read);
     return value === null ? this.refuse(field, new Flaw("required")) : value;
+  }
+
+  /** What saving the file has done to a cell. */
+  #damageTo(field: Field<Kind>, value: string) {
+    if (value[0] === "#" && SPREADSHEET_ERROR.test(value)) return new Flaw("formula_error");
+    if (NUMBERS.has(field) && SHORTENED_NUMBER.test(value)) {
+      return new Flaw("shortened_number", { value });
+    }
+    if (this.layout.isUnicode || !FREE_TEXT.has(field)) return undefined;
+    // Untrimmed, since a last `á` comes out as a space.
+    const typed = this.cells[this.layout.positions.get(field)!]!;
+    return isMacOrDosText(typed) ? new Flaw("garbled_text", { value }) : undefined;
   }
 
   refuse(field: Field<Kind> | undefined, { code, params }: Flaw): undefined {

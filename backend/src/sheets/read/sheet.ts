@@ -5,7 +5,7 @@ import type { GatheredFiles } from "../files/gather";
 import type { Grid } from "../files/grid";
 import { isWorkbook, workbookGrids } from "../files/xlsx";
 import { FileRefusal, Flaw, type Findings } from "../findings";
-import { matchHeader, type HeaderMatch } from "./columns";
+import { kindInName, matchHeader, PRICE_FIELDS, type HeaderMatch } from "./columns";
 import { Row, type SheetLayout } from "./row";
 
 export type Sheet = SheetLayout & { kind: SheetKind; grid: Grid; headerRow: number };
@@ -20,7 +20,7 @@ const REQUIRED_COLUMNS: Record<SheetKind, string[][]> = {
   desires: [["id", "label", "label_es"]],
   venues: [["id", "name"]],
   rooms: [["id", "name"]],
-  prices: [["room_id"], ["date"], ["stay_hours"], ["amount"]],
+  prices: PRICE_FIELDS.map((field) => [field]),
 };
 
 const isFilled = (cell: string) => cell.trim() !== "";
@@ -60,13 +60,14 @@ function sheetOf(
   const ignored = headers.filter((header, position) => header && !read.has(position));
   if (ignored.length > 0) notices.add(place, "columns_ignored", { names: ignored.join(", ") });
   if (problems.total > earlierProblems) return [];
-  return [{ name: grid.name, kind, grid, headers, positions, headerRow: at + 1 }];
+  const { name, isUnicode } = grid;
+  return [{ name, isUnicode, kind, grid, headers, positions, headerRow: at + 1 }];
 }
 
 async function gridsOf(file: GatheredFiles["sheets"][number], allowance: Allowance) {
   try {
     const bytes = await file.read();
-    if (!isWorkbook(bytes)) return [csvReadings(file.name, bytes)];
+    if (!isWorkbook(bytes)) return [await csvReadings(file.name, bytes)];
     return (await workbookGrids(file.name, bytes, allowance)).map((grid) => [grid]);
   } catch (error) {
     if (error instanceof FileRefusal) throw error;
@@ -74,7 +75,7 @@ async function gridsOf(file: GatheredFiles["sheets"][number], allowance: Allowan
   }
 }
 
-/** The catalogue sheets of one file. A workbook may hold other sheets beside them. */
+/** The catalogue sheets of one file. A workbook or a folder may hold others, under other names. */
 export async function openSheets(
   file: GatheredFiles["sheets"][number],
   { findings, allowance }: ReadingContext,
@@ -88,18 +89,25 @@ export async function openSheets(
   return headers.flatMap((header, at) => {
     if (header) return sheetOf(header, findings);
     const { name, head } = candidates[at]![0]!;
-    if (head.flat().some(isFilled)) findings.notices.add({ sheet: name }, "sheet_ignored");
+    if (!head.flat().some(isFilled)) return [];
+    if (kindInName(name.split(/[/›]/).at(-1)!))
+      findings.problems.add({ sheet: name }, "unknown_sheet");
+    else findings.notices.add({ sheet: name }, "sheet_ignored");
     return [];
   });
 }
+
+/** A fuller row above the header may belong to another table, so it is named. */
+const TITLE_CELLS = 2;
 
 const TOTAL = /^(sub|grand? )?(total(es|s)?|suma?|promedio|average)( general)?:?$/i;
 const NOTE =
   /^(#|\*|\(?\d+ (rows|filas|registros)|(fuente|source|notas?|notes?|generad|generated|export|page|página|end of|fin del?)[\p{L}]*[: ])/iu;
 
-function isRemark(cells: string[]) {
+function isRemark(cells: string[], needed: number[]) {
   const first = cells.find(isFilled)!.trim();
-  if (TOTAL.test(first)) {
+  // A row that lacks nothing is a record, even of a room called `suma`.
+  if (TOTAL.test(first) && !needed.every((at) => isFilled(cells[at] ?? ""))) {
     return cells.filter(isFilled).every((cell, at) => at === 0 || /^[\d\s$.,+-]+$/.test(cell));
   }
   return NOTE.test(first) && cells.filter(isFilled).length === 1;
@@ -122,18 +130,20 @@ export async function eachRecord<Kind extends SheetKind>(
   { findings, allowance, advance }: ReadingContext,
   visit: (row: Row<Kind>) => void,
 ): Promise<number> {
-  const { name, headers, positions, headerRow, grid } = sheet;
-  const layout = { name, headers, positions };
+  const { name, headers, positions, isUnicode, headerRow, grid } = sheet;
+  const layout = { name, headers, positions, isUnicode };
   const read = [...positions.values()];
   const unread = [...headers.keys()].filter((at) => read.includes(at - 1) && !read.includes(at));
+  const needed = sheet.kind === "prices" ? PRICE_FIELDS.map((one) => positions.get(one)!) : read;
   let records = 0;
 
   await grid.eachRow((cells, number) => {
-    if (number <= headerRow || !cells.some(isFilled)) return;
-    if (read.every((at) => cells[at]?.trim() === headers[at])) return;
+    if (!cells.some(isFilled)) return;
+    if (number < headerRow && cells.filter(isFilled).length <= TITLE_CELLS) return;
+    if (number === headerRow || read.every((at) => cells[at]?.trim() === headers[at])) return;
     const place = { sheet: name, row: number };
     allowance.spendRows(place, 1);
-    if (isRemark(cells)) {
+    if (number < headerRow || isRemark(cells, needed)) {
       return findings.notices.add(place, "row_ignored", { value: cells.find(isFilled)! });
     }
     records++;

@@ -5,7 +5,7 @@ import {
   type NoteList,
   type SheetKind,
 } from "@lhf/domain/importReport";
-import { describeNote, importTerm } from "@lhf/domain/importTexts";
+import { describeNote, describeSheet, importTerm } from "@lhf/domain/importTexts";
 import { useTranslation } from "react-i18next";
 import { DataTable } from "@/components/ui/DataTable";
 import { Notice } from "@/components/ui/Notice";
@@ -58,6 +58,11 @@ export function ImportReportView({ report }: ImportReportViewProps) {
   return (
     <div className="space-y-3">
       <Notice tone={OUTCOME_TONES[report.outcome]}>{t(`files.outcomes.${report.outcome}`)}</Notice>
+      <ul className="break-words text-muted">
+        {report.sheets.map((sheet, position) => (
+          <li key={position}>{describeSheet(sheet, language)}</li>
+        ))}
+      </ul>
       {report.outcome !== "refused" && (
         <DataTable
           label={t("files.summary")}
