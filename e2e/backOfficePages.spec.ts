@@ -95,3 +95,13 @@ test("a room is found, moved, tagged and priced with the keyboard alone", async 
     prices: [{ stayHours: 4, amountCents: 640_00 }, { stayHours: 12 }],
   });
 });
+
+test("a mistyped address leads back to the rooms", async ({ page, standIn, watchdog }) => {
+  watchdog.allow(/\/editor\/nope\//);
+  await openAsEditor(page, standIn, "nope/");
+  await expect(
+    page.getByRole("heading", { name: "There is nothing at this address." }),
+  ).toBeVisible();
+  await page.getByRole("main").getByRole("link", { name: "Rooms" }).click();
+  await expect(page.getByRole("row", { name: "Suite Luna" })).toBeVisible();
+});
