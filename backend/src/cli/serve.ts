@@ -14,8 +14,10 @@ import { acceptCommands, forgetServer } from "./handOver";
 const REQUEST_GRACE_MS = 5_000;
 const GRACE_MS = 15_000;
 
-const EDITOR_HINT =
-  "To edit the catalogue, run `npm run -s cli -- editor add you@example.com` and sign in with that address. Codes appear here.";
+const COMMAND =
+  process.env.npm_package_name === "love-hotel-finder" ? "npm run -s cli --" : "love-hotel-finder";
+const EDITOR_HINT = `To edit the catalogue, run \`${COMMAND} editor add you@example.com\` and sign in with that address. Codes appear here.`;
+const EMPTY_HINT = `The catalogue is empty. Fill it in the back office, or with \`${COMMAND} import\` or \`restore\`.`;
 
 /** Node closes only the connections that are idle at first, and would wait for the others. */
 async function drain(app: Api) {
@@ -76,6 +78,7 @@ export async function serve(config: Config, wantsDemo: boolean, terminal: Termin
     terminal.print(`Love Hotel Finder is at ${address}`);
     terminal.print(`Back office: ${address}/editor   API: ${address}/api/docs`);
     if (context.catalogue.current.demo) terminal.print(EDITOR_HINT);
+    else if (context.catalogue.current.rooms.size === 0) terminal.print(EMPTY_HINT);
 
     await stopped;
     setTimeout(() => {
