@@ -20,6 +20,12 @@ export const isFresh = (savedAt: number, now: number) => Math.abs(now - savedAt)
 const rowKeys = ({ name, chars }: IndexEntry) =>
   Array.from({ length: Math.ceil(chars / ROW_CHARS) }, (_, row) => `${PREFIX}${name}.${row}`);
 
+/** Never inside an emoji: a phone stores each row as UTF-8, which cannot hold half of one. */
+function rowStart(text: string, row: number) {
+  const at = row * ROW_CHARS;
+  return (text.codePointAt(at - 1) ?? 0) > 0xffff ? at + 1 : at;
+}
+
 const isEntry = (entry: IndexEntry | null) =>
   typeof entry?.name === "string" &&
   entry.chars <= BUDGET_CHARS &&
@@ -92,7 +98,7 @@ export const saveAnswer = ({ data, ...header }: SavedAnswer, keep: KeepPolicy) =
     if (!kept.has(added)) return;
     const rows = rowKeys(added).map((key, row): [string, string] => [
       key,
-      text.slice(row * ROW_CHARS, (row + 1) * ROW_CHARS),
+      text.slice(rowStart(text, row), rowStart(text, row + 1)),
     ]);
     await AsyncStorage.multiSet(rows).then(
       () => keepOnly([added, ...survivors]),
@@ -111,11 +117,8 @@ export const renewAnswer = (name: string, savedAt: number) =>
 export const clearAnswers = () => inTurn(() => keepOnly([]));
 
 /** For what must not be lost: when storage is full, the cache gives up its space. */
-export async function saveEvenIfFull(key: string, value: string) {
-  try {
-    await AsyncStorage.setItem(key, value);
-  } catch {
+export const makingRoomFor = (write: () => Promise<void>) =>
+  write().catch(async () => {
     await clearAnswers();
-    await AsyncStorage.setItem(key, value);
-  }
-}
+    await write();
+  });

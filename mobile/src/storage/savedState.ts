@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createJSONStorage, type PersistOptions } from "zustand/middleware";
-import { saveEvenIfFull } from "./answerCache";
+import { makingRoomFor } from "./answerCache";
 
 type Checks<State> = { [Field in keyof State]?: (value: unknown) => boolean };
 
@@ -22,7 +22,7 @@ export function savedState<State extends object>(
     skipHydration: true,
     storage: createJSONStorage(() => ({
       getItem: (key) => AsyncStorage.getItem(key),
-      setItem: saveEvenIfFull,
+      setItem: (key, value) => makingRoomFor(() => AsyncStorage.setItem(key, value)),
       removeItem: (key) => AsyncStorage.removeItem(key),
     })),
     partialize: soundFields,
