@@ -42,7 +42,8 @@ export async function buildApp(context: Context, before?: Routes): Promise<Api> 
   app.register(async (scope: Api) => mount(scope, PUBLIC_ROUTES), API);
   app.register(async (scope: Api) => {
     await scope.register(cookie);
-    await scope.register(compress, { globalDecompression: false });
+    // Each answer under way has an encoder of its own, and one for brotli takes megabytes.
+    await scope.register(compress, { globalDecompression: false, encodings: ["gzip"] });
     scope.addHook("onRequest", async (_request, reply) => {
       reply.header("cache-control", "no-store");
     });

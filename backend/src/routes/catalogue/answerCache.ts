@@ -1,24 +1,15 @@
 import { hash } from "node:crypto";
-import { promisify } from "node:util";
-import { brotliCompress, constants, gzip } from "node:zlib";
-import { negotiate } from "@fastify/accept-negotiator";
 import type { FastifyReply } from "fastify";
 import { LRUCache } from "lru-cache";
+import { encode, encodingFor, type Encoding } from "./encoding";
 
 const MAX_BYTES = 24 * 1024 * 1024;
 const BYTES_BESIDE_A_BODY = 1024;
-// The highest quality takes forty times as long for a few per cent.
-const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 5 } };
-
-const ENCODERS = {
-  br: (json: string) => promisify(brotliCompress)(json, BROTLI),
-  gzip: (json: string) => promisify(gzip)(json),
-  identity: async (json: string) => Buffer.from(json),
-};
-type Encoding = keyof typeof ENCODERS;
-const ENCODINGS = Object.keys(ENCODERS) as Encoding[];
 
 type Answer = { revision: number; etag: string; body: Buffer };
+
+/** A short Buffer is a view of a larger block, all of which the cache would keep uncounted. */
+const detached = (bytes: Buffer) => Buffer.from(new Uint8Array(bytes).buffer);
 
 function send(reply: FastifyReply, encoding: Encoding, { etag, body }: Answer) {
   reply.headers({ etag, "cache-control": "no-cache", vary: "accept-encoding" });
@@ -37,19 +28,18 @@ export function createAnswerCache(source: { revision: number }) {
 
   async function rebuild(key: string, encoding: Encoding, build: () => unknown) {
     const { revision } = source;
-    const json = JSON.stringify(await build());
+    const json = Buffer.from(JSON.stringify(await build()));
     const etag = `W/"${hash("sha1", json, "base64url")}"`;
     // A rating leaves most answers as they were, and those need no second compression.
     const held = answers.peek(key);
-    const body = held?.etag === etag ? held.body : await ENCODERS[encoding](json);
+    const body = held?.etag === etag ? held.body : detached(await encode(json, encoding));
     const answer = { revision, etag, body };
     answers.set(key, answer);
     return answer;
   }
 
   return (reply: FastifyReply, name: string, build: () => unknown): void => {
-    const accepted = reply.request.headers["accept-encoding"] ?? "";
-    const encoding = negotiate(accepted, ENCODINGS) ?? "identity";
+    const encoding = encodingFor(reply.request.headers["accept-encoding"]);
     const key = `${encoding} ${name}`;
     const held = answers.get(key);
     if (held?.revision === source.revision) return void send(reply, encoding, held);
