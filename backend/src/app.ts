@@ -44,8 +44,11 @@ export async function buildApp(context: Context, before?: Routes): Promise<Api> 
     await scope.register(cookie);
     // Each answer under way has an encoder of its own, and one for brotli takes megabytes.
     await scope.register(compress, { globalDecompression: false, encodings: ["gzip"] });
-    scope.addHook("onRequest", async (_request, reply) => {
+    scope.addHook("onRequest", async ({ headers }, reply) => {
       reply.header("cache-control", "no-store");
+      // Many clients name JSON on every call, and Fastify would refuse one that has no body.
+      const hasBody = headers["transfer-encoding"] || Number(headers["content-length"]) > 0;
+      if (!hasBody) delete headers["content-type"];
     });
     await guardRoutes(scope, context);
     mount(scope, PRIVATE_ROUTES);

@@ -12,6 +12,7 @@ export async function describeApi(app: Api) {
         version: "1",
         description: "Every refusal is `{code, message, fields?}`.",
       },
+      components: { securitySchemes: { session: { type: "http", scheme: "bearer" } } },
     },
     transform: jsonSchemaTransform,
   });

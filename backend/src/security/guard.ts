@@ -56,6 +56,11 @@ export const guardRoutes: Routes = async (api, context) => {
 
   api.decorateRequest("session");
 
+  // Tells the API's documentation where to send a token.
+  api.addHook("onRoute", (route) => {
+    if (!route.config?.signsIn) route.schema = { ...route.schema, security: [{ session: [] }] };
+  });
+
   api.addHook("onRequest", async (request, reply) => {
     reply.header(SERVER_TIME_HEADER, new Date(clock.now()).toISOString());
     if (request.method !== "GET" && request.method !== "HEAD") await admitWrite(request);

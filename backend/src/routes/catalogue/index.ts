@@ -6,7 +6,7 @@ import type { Routes } from "../api";
 import { createAnswerCache } from "./answerCache";
 import { dayCatalogue, dayQuery, desire, roomOnDay, searchQuery } from "./schemas";
 
-const tags = ["catalogue"];
+const tags = ["Catalogue"];
 
 export const catalogueRoutes: Routes = (api, { catalogue, clock }) => {
   const sendCached = createAnswerCache(catalogue);
@@ -33,7 +33,7 @@ export const catalogueRoutes: Routes = (api, { catalogue, clock }) => {
     },
     ({ query }, reply) => {
       const desires = splitDesireIds(query.desires).sort();
-      const date = query.date ?? today();
+      const date = query.date || today();
       sendCached(reply, `rooms ${date} ${desires}`, () =>
         findRooms(catalogue.current, desires, date),
       );
@@ -52,7 +52,7 @@ export const catalogueRoutes: Routes = (api, { catalogue, clock }) => {
       },
     },
     ({ params: { id }, query }, reply) => {
-      const date = query.date ?? today();
+      const date = query.date || today();
       sendCached(reply, `room ${date} ${id}`, () => findRoom(catalogue.current, id, date));
     },
   );

@@ -13,7 +13,7 @@ import { z } from "zod";
 export const dayQuery = z.object({
   date: z
     .string()
-    .refine(isCityDate, "invalid")
+    .refine((text) => text === "" || isCityDate(text), "must be a real day, written YYYY-MM-DD")
     .optional()
     .describe("YYYY-MM-DD. Today in the city by default."),
 });
