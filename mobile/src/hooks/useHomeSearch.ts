@@ -1,6 +1,7 @@
 import { MAX_DESIRES, toggleDesire } from "@lhf/domain/desires";
 import { closestOpenKm, isOutsideCity, search } from "@lhf/domain/search";
 import { t } from "i18next";
+import { useDeferredValue } from "react";
 import { showToast } from "@/lib/toast";
 import { useNow, useToday } from "@/store/clockStore";
 import { useSearchStore } from "@/store/searchStore";
@@ -24,7 +25,8 @@ export function useHomeSearch() {
     useSearchStore((state) => state.desires),
     choose,
   );
-  const { origin, limitKm } = useReach();
+  // The limit changes on other screens, whose taps must not wait for Home to be redrawn behind them.
+  const { origin, limitKm } = useDeferredValue(useReach());
   const filters = { order: "rating", openNow: false, maxPriceCents: null } as const;
   const result = index && search(index, { ...filters, desires, origin, limitKm, now });
   return {

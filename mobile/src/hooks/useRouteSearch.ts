@@ -1,6 +1,6 @@
 import { isCityDate } from "@lhf/domain/cityTime";
-import { router, useIsFocused, useLocalSearchParams } from "expo-router";
-import { useEffect, useMemo } from "react";
+import { useIsFocused, useLocalSearchParams, useNavigation } from "expo-router";
+import { useEffect, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import {
   readSearch,
@@ -13,6 +13,9 @@ import { showToast } from "@/lib/toast";
 import { useToday } from "@/store/clockStore";
 import { useUsableDesires } from "./useDesires";
 
+/** Writing to the route redraws every navigator, so it waits until the change is on screen. */
+const WRITE_AFTER_MS = 120;
+
 /** The search in the route, and the way to change it in place. What a link got wrong is dropped aloud. */
 export function useRouteSearch() {
   const { t } = useTranslation();
@@ -23,19 +26,29 @@ export function useRouteSearch() {
     () => readSearch({ desires, date, order, open, maxPrice }, today),
     [desires, date, order, open, maxPrice, today],
   );
-  // `setParams` acts on whichever screen is in front.
-  const change = (changes: Partial<RouteSearch>) => {
-    if (isFocused) router.setParams(writeSearch({ ...linked, ...changes }));
-  };
-  const usable = useUsableDesires(linked.desires, (kept) => change({ desires: kept }));
+  const navigation = useNavigation<{ setParams: (params: RouteParams) => void }>();
+  const [unwritten, setUnwritten] = useState<Partial<RouteSearch>>();
+  const change = (changes: Partial<RouteSearch>) =>
+    setUnwritten((earlier) => ({ ...earlier, ...changes }));
+  useEffect(() => {
+    if (!unwritten) return;
+    const timer = setTimeout(() => {
+      navigation.setParams(writeSearch({ ...linked, ...unwritten }));
+      setUnwritten((latest) => (latest === unwritten ? undefined : latest));
+    }, WRITE_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [navigation, linked, unwritten]);
+
+  const search = { ...linked, ...unwritten };
+  const usable = useUsableDesires(search.desires, (kept) => change({ desires: kept }));
 
   const droppedDate = linked.date || !isFocused ? "" : textOf(date);
   useEffect(() => {
     if (!droppedDate) return;
     showToast(t(isCityDate(droppedDate) ? "results.pastDate" : "results.badDate"));
-    const timer = setTimeout(() => router.setParams({ date: undefined }));
+    const timer = setTimeout(() => navigation.setParams({ date: undefined }));
     return () => clearTimeout(timer);
-  }, [droppedDate, t]);
+  }, [droppedDate, navigation, t]);
 
-  return { search: { ...linked, desires: usable }, change };
+  return { search: { ...search, desires: usable }, change };
 }

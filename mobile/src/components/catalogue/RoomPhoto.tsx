@@ -1,8 +1,9 @@
 import { resizedPhotoUrl, type PhotoSize } from "@lhf/domain/photos";
-import { Image, type ImageContentFit } from "expo-image";
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { Icon } from "@/components/ui/Icon";
+import { Photo } from "@/components/ui/Photo";
+import type { PhotoProps } from "@/components/ui/Photo.types";
 import { serverUrl } from "@/lib/serverUrl";
 
 type Props = {
@@ -10,7 +11,7 @@ type Props = {
   /** Blurred in until the photo arrives. */
   thumbHash?: string;
   size?: PhotoSize;
-  fit?: ImageContentFit;
+  fit?: PhotoProps["fit"];
   /** Gives the frame its size and corners. */
   className: string;
 };
@@ -23,15 +24,10 @@ export function RoomPhoto({ url, thumbHash, size = "thumb", fit = "cover", class
       className={`items-center justify-center overflow-hidden bg-tint ${className}`}
     >
       {url && url !== failedUrl ? (
-        <Image
-          alt=""
-          source={serverUrl(resizedPhotoUrl(url, size))}
-          placeholder={thumbHash ? { thumbhash: thumbHash } : undefined}
-          placeholderContentFit="cover"
-          contentFit={fit}
-          recyclingKey={url}
-          cachePolicy="memory-disk"
-          style={StyleSheet.absoluteFill}
+        <Photo
+          url={serverUrl(resizedPhotoUrl(url, size))}
+          thumbHash={thumbHash}
+          fit={fit}
           onError={() => setFailedUrl(url)}
         />
       ) : (

@@ -6,6 +6,7 @@ import { useNow } from "@/store/clockStore";
 import { BeyondLimit } from "./BeyondLimit";
 import { ListCard } from "./ListCard";
 import { ResultsList } from "./ResultsList";
+import { useColumns } from "./useColumns";
 import type { Refresh } from "./useRefresh";
 
 type Props = {
@@ -21,8 +22,10 @@ type Props = {
 export function FoundRooms({ found, layout, date, searchKey, refresh, onDrag }: Props) {
   const { listings, origin, prices, query } = found;
   const card = { origin, prices, date, now: useNow() };
+  const { isCramped } = useColumns("list");
   const list = (
     <ResultsList
+      key={layout}
       {...card}
       layout={layout === "grid" ? "grid" : "list"}
       listings={listings}
@@ -41,7 +44,7 @@ export function FoundRooms({ found, layout, date, searchKey, refresh, onDrag }: 
         origin={origin}
         limitKm={query.limitKm}
         searchKey={searchKey}
-        renderPreview={(listing) => <ListCard {...card} listing={listing} />}
+        renderPreview={(listing) => <ListCard {...card} listing={listing} isCramped={isCramped} />}
         fallback={list}
       />
     </>

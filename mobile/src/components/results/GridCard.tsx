@@ -1,29 +1,27 @@
-import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { listingFacts } from "@/components/catalogue/listingFacts";
 import { PriceLine } from "@/components/catalogue/PriceLine";
 import { RatingLine } from "@/components/catalogue/RatingLine";
 import { RoomPhoto } from "@/components/catalogue/RoomPhoto";
+import { CompareButton } from "@/components/compare/CompareButton";
 import { FavouriteButton } from "@/components/favourites/FavouriteButton";
 import { AppText } from "@/components/ui/AppText";
 import { Badge } from "@/components/ui/Badge";
-import { Touchable } from "@/components/ui/Touchable";
-import { openRoom } from "@/lib/navigation";
+import { CardLink } from "./CardLink";
 import type { CardProps } from "./cardProps";
 
-export const GridCard = memo(function GridCard({ listing, date, ...viewpoint }: CardProps) {
+export function GridCard({ listing, date, ...viewpoint }: CardProps) {
   const { t } = useTranslation();
   const { room, venue } = listing;
   const facts = listingFacts(t, listing, viewpoint);
   return (
-    <View className="grow overflow-hidden rounded-2xl border border-line bg-surface">
-      <Touchable
-        role="link"
-        testID="room-card"
-        aria-label={facts.sentence}
-        className="grow rounded-2xl"
-        onPress={() => openRoom(room.id, date)}
+    <View className="grow">
+      <CardLink
+        roomId={room.id}
+        date={date}
+        sentence={facts.sentence}
+        className="overflow-hidden rounded-2xl"
       >
         <View>
           <RoomPhoto url={room.photos[0]} thumbHash={room.coverHash} className="h-32" />
@@ -41,8 +39,9 @@ export const GridCard = memo(function GridCard({ listing, date, ...viewpoint }: 
             <PriceLine facts={facts} size="name" />
           </View>
         </View>
-      </Touchable>
+      </CardLink>
       <FavouriteButton listing={listing} look="onPhoto" className="absolute right-1 top-1" />
+      <CompareButton room={room} look="onPhoto" className="absolute left-1 top-1" />
     </View>
   );
-});
+}

@@ -1,38 +1,50 @@
-import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { listingFacts } from "@/components/catalogue/listingFacts";
 import { PriceLine } from "@/components/catalogue/PriceLine";
 import { RatingLine } from "@/components/catalogue/RatingLine";
 import { RoomPhoto } from "@/components/catalogue/RoomPhoto";
+import { CompareButton } from "@/components/compare/CompareButton";
 import { FavouriteButton } from "@/components/favourites/FavouriteButton";
 import { AppText } from "@/components/ui/AppText";
 import { Badge } from "@/components/ui/Badge";
 import { IconButton } from "@/components/ui/IconButton";
-import { Touchable } from "@/components/ui/Touchable";
-import { openRoom } from "@/lib/navigation";
 import { openRoute } from "@/lib/outsideApps";
+import { CardLink } from "./CardLink";
 import type { CardProps } from "./cardProps";
 
-export const ListCard = memo(function ListCard({ listing, date, ...viewpoint }: CardProps) {
+const BESIDE = {
+  face: "flex-row gap-3",
+  photo: "min-h-[120px] w-[31%] max-w-40",
+  words: "flex-1",
+  heart: { look: "bare", className: "absolute right-0 top-0" },
+} as const;
+const ABOVE = {
+  face: "gap-2",
+  photo: "h-28",
+  words: "",
+  heart: { look: "onPhoto", className: "absolute right-3 top-3" },
+} as const;
+
+export function ListCard({ listing, date, isCramped, ...viewpoint }: CardProps) {
   const { t } = useTranslation();
   const { room, venue } = listing;
   const facts = listingFacts(t, listing, viewpoint);
+  const shape = isCramped ? ABOVE : BESIDE;
   return (
-    <View className="rounded-xl border border-line bg-surface">
-      <Touchable
-        role="link"
-        testID="room-card"
-        aria-label={facts.sentence}
-        className="flex-row gap-3 rounded-xl p-2.5"
-        onPress={() => openRoom(room.id, date)}
+    <View>
+      <CardLink
+        roomId={room.id}
+        date={date}
+        sentence={facts.sentence}
+        className={`rounded-xl p-2.5 ${shape.face}`}
       >
         <RoomPhoto
           url={room.photos[0]}
           thumbHash={room.coverHash}
-          className="min-h-[120px] w-[31%] max-w-40 rounded-lg"
+          className={`rounded-lg ${shape.photo}`}
         />
-        <View className="flex-1">
+        <View className={shape.words}>
           <AppText size="name" strong numberOfLines={2} className="pr-8">
             {room.name}
           </AppText>
@@ -43,12 +55,13 @@ export const ListCard = memo(function ListCard({ listing, date, ...viewpoint }: 
             <RatingLine facts={facts} after={facts.distance} />
             <Badge {...facts.open} />
           </View>
-          <View className="min-h-11 grow justify-end pb-1 pr-10">
+          <View className="min-h-11 grow justify-end pb-1 pr-20">
             <PriceLine facts={facts} />
           </View>
         </View>
-      </Touchable>
-      <FavouriteButton listing={listing} className="absolute right-0 top-0" />
+      </CardLink>
+      <FavouriteButton listing={listing} {...shape.heart} />
+      <CompareButton room={room} className="absolute bottom-1 right-12" />
       <IconButton
         icon="navigate"
         look="tinted"
@@ -58,4 +71,4 @@ export const ListCard = memo(function ListCard({ listing, date, ...viewpoint }: 
       />
     </View>
   );
-});
+}

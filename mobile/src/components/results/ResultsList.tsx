@@ -1,17 +1,16 @@
 import type { Listing } from "@lhf/domain/matching";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { ListCell } from "@/components/ui/ListCell";
-import { useEffect, useRef, type ReactElement } from "react";
-import { RefreshControl, View } from "react-native";
+import { useDeferredValue, useEffect, useRef, useState, type ReactElement } from "react";
+import { RefreshControl } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { ListCell } from "@/components/ui/ListCell";
 import { useColours } from "@/hooks/useColours";
 import type { CardProps } from "./cardProps";
-import { GridCard } from "./GridCard";
-import { ListCard } from "./ListCard";
+import { CardCell } from "./CardCell";
 import { CARD_GAP, useColumns } from "./useColumns";
 import type { Refresh } from "./useRefresh";
 
-type Props = Omit<CardProps, "listing"> & {
+type Props = Omit<CardProps, "listing" | "isCramped"> & {
   layout: "list" | "grid";
   listings: Listing[];
   /** A new key starts again from the top. */
@@ -21,7 +20,6 @@ type Props = Omit<CardProps, "listing"> & {
   onDrag: () => void;
 };
 
-const CELL = { flexGrow: 1, padding: CARD_GAP / 2 };
 const FROM_THE_TOP = { disabled: true };
 const roomIdOf = ({ room }: Listing) => room.id;
 
@@ -40,8 +38,12 @@ export function ResultsList({
   const list = useRef<FlashListRef<Listing>>(null);
   const insets = useSafeAreaInsets();
   const colours = useColours();
-  const { columns, sidePadding } = useColumns(layout);
-  const Card = layout === "list" ? ListCard : GridCard;
+  const { columns, sidePadding, isCramped, cardsInView } = useColumns(layout);
+
+  // A tap waits only for the cards in view. The rest follow once it is painted, or on a scroll.
+  const drawnKey = useDeferredValue(searchKey, "");
+  const [scrolledKey, setScrolledKey] = useState<string>();
+  const isCatchingUp = drawnKey !== searchKey && scrolledKey !== searchKey;
 
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false, skipFirstItemOffset: true });
@@ -50,17 +52,24 @@ export function ResultsList({
   return (
     <FlashList
       CellRendererComponent={ListCell}
-      key={layout}
       ref={list}
       testID={`results-${layout}`}
       data={listings}
       numColumns={columns}
+      overrideProps={{ initialDrawBatchSize: cardsInView / columns }}
       keyExtractor={roomIdOf}
       maintainVisibleContentPosition={FROM_THE_TOP}
-      renderItem={({ item }) => (
-        <View style={CELL}>
-          <Card listing={item} origin={origin} now={now} prices={prices} date={date} />
-        </View>
+      renderItem={({ item, index }) => (
+        <CardCell
+          layout={layout}
+          waits={isCatchingUp && index >= cardsInView}
+          listing={item}
+          origin={origin}
+          now={now}
+          prices={prices}
+          date={date}
+          isCramped={isCramped}
+        />
       )}
       ListFooterComponent={footer}
       contentContainerStyle={{
@@ -77,6 +86,9 @@ export function ResultsList({
           progressBackgroundColor={colours.surface}
         />
       }
+      onScroll={({ nativeEvent }) => {
+        if (isCatchingUp && nativeEvent.contentOffset.y > 0) setScrolledKey(searchKey);
+      }}
       onScrollBeginDrag={onDrag}
     />
   );

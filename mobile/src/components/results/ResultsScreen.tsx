@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, Platform, View } from "react-native";
 import { DemoStrip } from "@/components/catalogue/DemoStrip";
+import { CompareBar } from "@/components/compare/CompareBar";
 import { Screen } from "@/components/shell/Screen";
 import { IconButton } from "@/components/ui/IconButton";
 import { Strip } from "@/components/ui/Strip";
@@ -81,7 +82,7 @@ export function ResultsScreen() {
             query={shown?.query ?? query}
             index={counted?.index}
             roomCount={count}
-            onChange={onChange}
+            onChange={change}
           />
         </View>
       }
@@ -99,6 +100,7 @@ export function ResultsScreen() {
         <NoPositionStrip onFix={() => router.push("/results")} />
       )}
       <ResultsBody results={results} date={search.date} refresh={refresh} onChange={onChange} />
+      <CompareBar date={search.date} />
     </Screen>
   );
 }

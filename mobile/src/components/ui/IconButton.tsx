@@ -21,15 +21,18 @@ type Props = ComponentProps<typeof Touchable> & {
 /** A 44-point target around a smaller disc. */
 export function IconButton({ icon, label, look = "bare", className = "", ...props }: Props) {
   const { disc, tone, size } = LOOKS[look];
+  const glyph = <Icon name={icon} size={size} tone={tone} />;
   return (
     <Touchable
       aria-label={label}
       className={`h-11 w-11 items-center justify-center rounded-full ${className}`}
       {...props}
     >
-      <View className={`h-9 w-9 items-center justify-center rounded-full ${disc}`}>
-        <Icon name={icon} size={size} tone={tone} />
-      </View>
+      {disc ? (
+        <View className={`h-9 w-9 items-center justify-center rounded-full ${disc}`}>{glyph}</View>
+      ) : (
+        glyph
+      )}
     </Touchable>
   );
 }

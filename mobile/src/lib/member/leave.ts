@@ -1,8 +1,8 @@
-import { Image } from "expo-image";
 import { endSessions, eraseAccount, PASSKEYS_KEY } from "@/api/account";
 import { refreshCatalogue } from "@/api/catalogue";
 import { queryClient } from "@/api/queryClient";
 import { CATALOGUE, saveLater } from "@/api/savedQuery";
+import { forgetPhotos } from "@/components/ui/Photo";
 import { clearAnswers } from "@/storage/answerCache";
 import { clearPicks } from "@/store/compareStore";
 import { memberSync } from "@/store/memberStore";
@@ -32,7 +32,7 @@ function eraseTraces() {
   clearPicks();
   usePositionStore.persist.clearStorage();
   queryClient.removeQueries({ queryKey: PASSKEYS_KEY });
-  return Promise.allSettled([forgetViewedRooms(), Image.clearDiskCache()]);
+  return Promise.allSettled([forgetViewedRooms(), forgetPhotos()]);
 }
 
 /** Works offline. Unsent changes are discarded, so ask first. */
