@@ -1,4 +1,4 @@
-import AxeBuilder from "@axe-core/playwright";
+import { expectAccessible } from "./support/axe";
 import { expect, FIXTURE_POSITION, test } from "./support/test";
 
 test.use({
@@ -65,18 +65,25 @@ test("a keyboard reaches both venues on one spot, and returns to the pin", async
   await button(page, SHARED_SPOT).press("Enter");
   await expect(preview(page)).toBeFocused();
   await expect(preview(page)).toContainText("Motel Gemelo");
-  expect(
-    (
-      await new AxeBuilder({ page })
-        .include("[data-testid=results-map]")
-        .exclude("[data-testid=room-card]")
-        .analyze()
-    ).violations,
-  ).toEqual([]);
+  await expectAccessible(page);
   await page.keyboard.press("ArrowRight");
   await expect(preview(page)).toContainText("Motel Jardín");
   await page.keyboard.press("Escape");
   await expect(button(page, SHARED_SPOT)).toBeFocused();
+});
+
+test("a swipe turns the preview's page, and does not open the room", async ({ page }) => {
+  await openMap(page, "desires=private-garage");
+  await button(page, SHARED_SPOT).click();
+  await expect(preview(page)).toContainText("Motel Gemelo");
+  const { x, y } = await preview(page).getByTestId("room-card").boundingBox();
+  await page.mouse.move(x + 250, y + 60);
+  await page.mouse.down();
+  await page.mouse.move(x + 60, y + 60, { steps: 8 });
+  await page.mouse.up();
+  await expect(preview(page)).toContainText("Motel Jardín");
+  await expect(preview(page)).toBeVisible();
+  await expect(page).toHaveURL(/\/results/);
 });
 
 test("dragging moves the map, and Recentre brings it back", async ({ page }) => {

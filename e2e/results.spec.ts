@@ -1,5 +1,5 @@
 import { button, firstVisit } from "./support/member";
-import { AT_THE_ZOCALO } from "./support/results";
+import { AT_THE_ZOCALO, cardSentences } from "./support/results";
 import { expect, test } from "./support/test";
 
 test.use({ ...AT_THE_ZOCALO, scenario: { catalogue: "demo" } });
@@ -33,3 +33,85 @@ for (const layout of ["List", "Grid"]) {
     await expect.poll(linkInView).toBe(scrolledTo);
   });
 }
+
+const pricesOf = (sentences) =>
+  sentences.map((sentence) => Number(sentence.match(/\$([\d,.]+)/)[1].replace(",", "")));
+
+async function sortByPrice(page) {
+  await button(page, "Sort by: Distance").press("Enter");
+  await page.getByRole("radio", { name: "Price" }).press("Space");
+}
+
+test("a new order starts at the top, and reaches the cards out of view", async ({ page }) => {
+  await firstVisit(page, "/results?desires=jacuzzi");
+  await page.getByTestId("room-card").first().hover();
+  await page.mouse.wheel(0, 3000);
+  await sortByPrice(page);
+  await expect(page).toHaveURL(/order=price/);
+  await expect(async () => {
+    const prices = pricesOf(await cardSentences(page));
+    expect(prices.length).toBeGreaterThan(8);
+    expect(prices).toEqual([...prices].sort((a, b) => a - b));
+  }).toPass();
+
+  const [cheapest] = await cardSentences(page);
+  await expect(page.getByRole("link", { name: cheapest })).toBeInViewport();
+  await page.reload();
+  await expect.poll(async () => (await cardSentences(page))[0]).toBe(cheapest);
+});
+
+test("the Tab key meets every card in the order shown, though cards are recycled", async ({
+  page,
+}) => {
+  await firstVisit(page, "/results?desires=jacuzzi");
+  await sortByPrice(page);
+  await expect(page).toHaveURL(/order=price/);
+  await page.getByRole("link", { name: (await cardSentences(page))[0] }).focus();
+
+  const met = [];
+  while (met.length < 25) {
+    const { sentence, top } = await page.evaluate(() => ({
+      sentence: document.activeElement.ariaLabel,
+      top: document.activeElement.closest("[style*=top]").offsetTop,
+    }));
+    met.push({ sentence, top });
+    // The card's link, heart, compare and route.
+    for (let stop = 0; stop < 4; stop++) await page.keyboard.press("Tab", { delay: 20 });
+  }
+  const steps = met.slice(1).map(({ top }, at) => top - met[at].top);
+  expect(steps.filter((step) => step < 100 || step > 250)).toEqual([]);
+  const prices = pricesOf(met.map(({ sentence }) => sentence));
+  expect(prices).toEqual([...prices].sort((a, b) => a - b));
+  await page.keyboard.press("Enter");
+  await expect(page).toHaveURL(/\/room\//);
+});
+
+test("list and grid hold the same rooms", async ({ page }) => {
+  await firstVisit(page, "/results?desires=jacuzzi,party,centre");
+  const heading = page.getByRole("heading", { name: /^\d+ rooms/ });
+  await button(page, "Sort by: Distance").waitFor();
+  await page.setViewportSize({ width: 390, height: 6000 });
+  const count = parseInt(await heading.textContent());
+  await expect(page.getByTestId("room-card")).toHaveCount(count);
+  const listed = await cardSentences(page);
+  await page.getByRole("radio", { name: "Grid" }).click();
+  await expect(page.getByTestId("results-grid")).toBeVisible();
+  await expect.poll(() => cardSentences(page)).toEqual(listed);
+});
+
+test("a change made just before opening a room is kept", async ({ page }) => {
+  await firstVisit(page, "/results?desires=jacuzzi");
+  await page.getByTestId("room-card").first().waitFor();
+  await page.getByRole("checkbox", { name: "Open now" }).evaluate(async (openNow) => {
+    openNow.click();
+    await new Promise((painted) => requestAnimationFrame(() => requestAnimationFrame(painted)));
+    await new Promise((resolve) => setTimeout(resolve));
+    document.querySelector("[data-testid=room-card]").click();
+  });
+  await expect(page).toHaveURL(/\/room\/[^?]+$/);
+  await page.waitForTimeout(400);
+  await expect(page).toHaveURL(/\/room\/[^?]+$/);
+  await page.goBack();
+  await expect(page.getByRole("checkbox", { name: "Open now" })).toBeChecked();
+  await expect(page).toHaveURL(/open=1/);
+});

@@ -2,6 +2,7 @@ import { isCityDate } from "@lhf/domain/cityTime";
 import { useIsFocused, useLocalSearchParams, useNavigation } from "expo-router";
 import { useEffect, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { afterPaint } from "@/lib/afterPaint";
 import {
   readSearch,
   textOf,
@@ -12,9 +13,6 @@ import {
 import { showToast } from "@/lib/toast";
 import { useToday } from "@/store/clockStore";
 import { useUsableDesires } from "./useDesires";
-
-/** Writing to the route redraws every navigator, so it waits until the change is on screen. */
-const WRITE_AFTER_MS = 120;
 
 /** The search in the route, and the way to change it in place. What a link got wrong is dropped aloud. */
 export function useRouteSearch() {
@@ -32,11 +30,11 @@ export function useRouteSearch() {
     setUnwritten((earlier) => ({ ...earlier, ...changes }));
   useEffect(() => {
     if (!unwritten) return;
-    const timer = setTimeout(() => {
+    // Writing to the route redraws every navigator, so it waits until the change is on screen.
+    return afterPaint(() => {
       navigation.setParams(writeSearch({ ...linked, ...unwritten }));
       setUnwritten((latest) => (latest === unwritten ? undefined : latest));
-    }, WRITE_AFTER_MS);
-    return () => clearTimeout(timer);
+    });
   }, [navigation, linked, unwritten]);
 
   const search = { ...linked, ...unwritten };

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, type ReactNode } from "react";
+import { useEffect, useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, PanResponder, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -28,12 +28,16 @@ export function PinPreview({ venueName, page, pages, onTurn, onClose, children }
     AccessibilityInfo.announceForAccessibility(`${venueName}, ${position}`);
   }, [venueName, position]);
 
+  const [isSwiping, setIsSwiping] = useState(false);
   const swipe = useMemo(
     () =>
       PanResponder.create({
         onMoveShouldSetPanResponderCapture: (_, { dx, dy }) =>
           Math.abs(dx) > SWIPE.starts && Math.abs(dx) > Math.abs(dy),
+        onPanResponderGrant: () => setIsSwiping(true),
+        onPanResponderTerminate: () => setIsSwiping(false),
         onPanResponderRelease: (_, { dx }) => {
+          setIsSwiping(false);
           if (Math.abs(dx) > SWIPE.turns) onTurn(dx < 0 ? 1 : -1);
         },
       }),
@@ -66,7 +70,10 @@ export function PinPreview({ venueName, page, pages, onTurn, onClose, children }
         </View>
       </View>
       <ScrollView bounces={false} className="grow-0 rounded-xl" style={FLOATING}>
-        <View {...swipe.panHandlers}>{children}</View>
+        <View className="select-none" {...swipe.panHandlers}>
+          {/* A mouse let go over the card would click it. */}
+          <View pointerEvents={isSwiping ? "none" : "auto"}>{children}</View>
+        </View>
       </ScrollView>
     </View>
   );

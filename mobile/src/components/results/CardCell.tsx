@@ -2,8 +2,8 @@ import { memo } from "react";
 import { View } from "react-native";
 import { shallow } from "zustand/shallow";
 import type { CardProps } from "./cardProps";
-import { GridCard } from "./GridCard";
-import { ListCard } from "./ListCard";
+import { RoomGridCard } from "./RoomGridCard";
+import { RoomListCard } from "./RoomListCard";
 import { CARD_GAP, MIN_ROW_HEIGHT } from "./useColumns";
 
 type Props = CardProps & {
@@ -17,7 +17,7 @@ const CELL = { flexGrow: 1, padding: CARD_GAP / 2 };
 export const CardCell = memo(
   function CardCell({ layout, waits, ...card }: Props) {
     if (waits) return <View style={{ height: MIN_ROW_HEIGHT[layout] }} />;
-    const Card = layout === "list" ? ListCard : GridCard;
+    const Card = layout === "list" ? RoomListCard : RoomGridCard;
     return (
       <View style={CELL}>
         <Card {...card} />

@@ -35,7 +35,7 @@ export function FilterButton({
       }}
     >
       <View
-        className={`min-h-8 flex-row items-center gap-1 rounded-lg px-2 ${isOn ? "bg-primary" : "bg-page"}`}
+        className={`min-h-8 flex-row items-center gap-1 rounded-lg px-2.5 ${isOn ? "bg-primary" : "bg-page"}`}
       >
         <Icon name={icon} size={14} tone={tone} />
         <AppText size="hint" strong tone={tone}>

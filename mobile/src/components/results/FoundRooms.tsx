@@ -4,7 +4,7 @@ import { ResultsMap } from "@/components/map/ResultsMap";
 import type { Found } from "@/hooks/useResults";
 import { useNow } from "@/store/clockStore";
 import { BeyondLimit } from "./BeyondLimit";
-import { ListCard } from "./ListCard";
+import { RoomListCard } from "./RoomListCard";
 import { ResultsList } from "./ResultsList";
 import { useColumns } from "./useColumns";
 import type { Refresh } from "./useRefresh";
@@ -44,7 +44,9 @@ export function FoundRooms({ found, layout, date, searchKey, refresh, onDrag }: 
         origin={origin}
         limitKm={query.limitKm}
         searchKey={searchKey}
-        renderPreview={(listing) => <ListCard {...card} listing={listing} isCramped={isCramped} />}
+        renderPreview={(listing) => (
+          <RoomListCard {...card} listing={listing} isCramped={isCramped} />
+        )}
         fallback={list}
       />
     </>

@@ -57,7 +57,7 @@ export function ResultsScreen() {
     <Screen
       title={countText ?? t(needsPosition ? "home.nearest" : "results.title")}
       leading="back"
-      wide={layout !== "list"}
+      wide
       actions={<LayoutSwitch />}
       toolbar={
         <View className="pb-1">

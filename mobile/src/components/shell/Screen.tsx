@@ -10,6 +10,7 @@ import { goBack } from "@/lib/navigation";
 import { StatusStrips } from "./StatusStrips";
 
 const NARROW = 360;
+const SHORT_TITLE = 10;
 
 type Props = {
   title: string;
@@ -32,6 +33,7 @@ export function Screen({ title, leading, actions, toolbar, footer, wide, childre
   const { width } = useWindowDimensions();
   const textScale = useTextScale();
   const insets = useSafeAreaInsets();
+  const isTight = actions !== undefined && width < NARROW * textScale;
   return (
     <View
       className="flex-1 bg-page"
@@ -52,7 +54,7 @@ export function Screen({ title, leading, actions, toolbar, footer, wide, childre
             <AppText
               role="heading"
               aria-live="polite"
-              size={actions && width < NARROW * textScale ? "name" : "title"}
+              size={!isTight ? "title" : title.length > SHORT_TITLE ? "label" : "name"}
               strong
               numberOfLines={2}
               maxFontSizeMultiplier={1.5}

@@ -26,7 +26,7 @@ const ABOVE = {
   heart: { look: "onPhoto", className: "absolute right-3 top-3" },
 } as const;
 
-export function ListCard({ listing, date, isCramped, ...viewpoint }: CardProps) {
+export function RoomListCard({ listing, date, isCramped, ...viewpoint }: CardProps) {
   const { t } = useTranslation();
   const { room, venue } = listing;
   const facts = listingFacts(t, listing, viewpoint);
@@ -37,7 +37,8 @@ export function ListCard({ listing, date, isCramped, ...viewpoint }: CardProps) 
         roomId={room.id}
         date={date}
         sentence={facts.sentence}
-        className={`rounded-xl p-2.5 ${shape.face}`}
+        corners="rounded-xl"
+        className={`p-2.5 ${shape.face}`}
       >
         <RoomPhoto
           url={room.photos[0]}

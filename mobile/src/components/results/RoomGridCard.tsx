@@ -11,7 +11,7 @@ import { Badge } from "@/components/ui/Badge";
 import { CardLink } from "./CardLink";
 import type { CardProps } from "./cardProps";
 
-export function GridCard({ listing, date, ...viewpoint }: CardProps) {
+export function RoomGridCard({ listing, date, ...viewpoint }: CardProps) {
   const { t } = useTranslation();
   const { room, venue } = listing;
   const facts = listingFacts(t, listing, viewpoint);
@@ -21,7 +21,8 @@ export function GridCard({ listing, date, ...viewpoint }: CardProps) {
         roomId={room.id}
         date={date}
         sentence={facts.sentence}
-        className="overflow-hidden rounded-2xl"
+        corners="rounded-2xl"
+        className="overflow-hidden"
       >
         <View>
           <RoomPhoto url={room.photos[0]} thumbHash={room.coverHash} className="h-32" />
