@@ -17,7 +17,7 @@ async function openResults(page, search = "order=price") {
   await page.goto(`/results?${search}`);
   await button(page, "Yes").click();
   await button(page, "Continue").click();
-  await expect(page.getByTestId("room-card").first()).toContainText("km");
+  await expect(page.getByTestId("room-card").first()).toHaveAccessibleName(/ km/);
 }
 
 async function openMap(page, search?) {
