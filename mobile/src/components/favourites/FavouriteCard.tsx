@@ -2,7 +2,7 @@ import type { Favourite } from "@lhf/domain/member";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
+import { Swipeable } from "@/components/gestures/Swipeable";
 import { SavedRoomRow } from "@/components/member/SavedRoomRow";
 import { Icon } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/IconButton";
