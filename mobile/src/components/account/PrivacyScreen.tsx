@@ -2,7 +2,9 @@ import { useTranslation } from "react-i18next";
 import { Screen } from "@/components/shell/Screen";
 import { ScrollColumn } from "@/components/shell/ScrollColumn";
 import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
 import { SectionCard } from "@/components/ui/SectionCard";
+import { goBack } from "@/lib/navigation";
 
 const TOPICS = ["kept", "position", "others", "device", "deleting"] as const;
 
@@ -16,6 +18,7 @@ export function PrivacyScreen() {
             <AppText>{t(`privacy.${topic}.text`)}</AppText>
           </SectionCard>
         ))}
+        <Button kind="secondary" label={t("common.close")} onPress={goBack} />
       </ScrollColumn>
     </Screen>
   );

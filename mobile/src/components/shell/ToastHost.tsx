@@ -41,6 +41,8 @@ const config = {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  // Above the pinned main action.
-  return <Toast config={config} position="bottom" bottomOffset={insets.bottom + 84} />;
+  // Above the pinned main action. The default type would wait off screen, as a stop for Tab.
+  return (
+    <Toast type="message" config={config} position="bottom" bottomOffset={insets.bottom + 84} />
+  );
 }
