@@ -220,6 +220,11 @@ test("by keyboard: arrows choose, Tab stays inside, Escape keeps the draft and g
   await page.reload();
   await button(page, "Rate").click();
   await expect(comment(page)).toHaveValue("Typed");
-  await page.mouse.click(200, 40);
+  // What an on-screen keyboard leaves of a small phone.
+  await page.setViewportSize({ width: 320, height: 340 });
+  for (const part of [comment(page), page.getByText("5/300"), button(page, "Submit")]) {
+    await expect(part).toBeInViewport({ ratio: 0.9 });
+  }
+  await page.mouse.click(200, 10);
   await expect(sheet(page)).toBeHidden();
 });

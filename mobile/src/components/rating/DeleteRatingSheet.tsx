@@ -1,5 +1,5 @@
 import type { Rating } from "@lhf/domain/member";
-import type { ComponentProps } from "react";
+import { useState, type ComponentProps } from "react";
 import { useTranslation } from "react-i18next";
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
 import { deleteRating } from "@/lib/member/writes";
@@ -14,8 +14,10 @@ type Props = Pick<ComponentProps<typeof ConfirmSheet>, "frame" | "onClose"> & {
 
 export function DeleteRatingSheet({ rating, onConfirmed, ...sheet }: Props) {
   const { t } = useTranslation();
+  const [isConfirmed, setIsConfirmed] = useState(false);
 
   async function confirm() {
+    setIsConfirmed(true);
     onConfirmed();
     if (!(await deleteRating(rating))) return;
     memberSync.jot(`rating-draft/${rating.roomId}`, undefined);
@@ -30,6 +32,7 @@ export function DeleteRatingSheet({ rating, onConfirmed, ...sheet }: Props) {
       title={t("rating.deleteTitle")}
       message={t("rating.deleteHint")}
       confirmLabel={t("member.delete")}
+      busy={isConfirmed}
       onConfirm={() => void confirm()}
     />
   );

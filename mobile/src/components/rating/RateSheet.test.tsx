@@ -86,6 +86,17 @@ test("a draft is erased when another member signs in", async () => {
   expect(await stored()).not.toContain("Half a thought");
 });
 
+test("a rating that a full device cannot store says so in the sheet, and stays typed", async () => {
+  await startDraft();
+  await pass();
+  const full = new Error("No space");
+  AsyncStorage.multiSet.mockRejectedValueOnce(full).mockRejectedValueOnce(full);
+  await tap(button("Submit"));
+  await pass(5_000);
+  expect(screen.getByText("Not saved: this device is out of space.")).toBeOnTheScreen();
+  expect(screen.getByLabelText(COMMENT)).toHaveDisplayValue("Half a thought");
+});
+
 test("a draft is erased at sign-out", async () => {
   await startDraft();
   await pass();

@@ -23,15 +23,15 @@ export function RatingForm({ visit, onDelete }: Props) {
   const { draft, isResumed, edit, discard } = useRatingDraft(room.id);
   const visitLine = useVisitLine(visit);
   const isHeldUp = useIsHeldUp();
-  const [isSaving, setIsSaving] = useState(false);
+  const [stage, setStage] = useState<"editing" | "saving" | "failed">("editing");
   // The form must not change shape as the new rating appears behind it.
   const [offersDelete] = useState(onDelete !== undefined);
   const problem = commentProblem(draft.comment);
 
   async function submit() {
-    setIsSaving(true);
+    setStage("saving");
     const comment = draft.comment.trim() || null;
-    if (!(await saveRating(room, { stars: draft.stars, comment }))) return setIsSaving(false);
+    if (!(await saveRating(room, { stars: draft.stars, comment }))) return setStage("failed");
     goBack();
     discard();
     showToast(t(isHeldUp ? "rating.savedForLater" : "rating.saved"));
@@ -39,14 +39,16 @@ export function RatingForm({ visit, onDelete }: Props) {
 
   return (
     <RateFrame
+      endsInField
       title={t("rating.question", { name: room.name })}
       subtitle={visitLine}
       action={{
         label: t("rating.submit"),
         disabled: !isStars(draft.stars) || problem !== undefined,
-        busy: isSaving,
+        busy: stage === "saving",
         onPress: () => void submit(),
       }}
+      hasFailed={stage === "failed"}
       onDelete={offersDelete ? onDelete : undefined}
     >
       <StarInput value={draft.stars} onChange={(stars) => edit({ stars })} />

@@ -1,5 +1,12 @@
 import { useEffect, useRef, type ReactNode } from "react";
-import { KeyboardAvoidingView, Platform, Pressable, ScrollView, View } from "react-native";
+import {
+  KeyboardAvoidingView,
+  Platform,
+  Pressable,
+  ScrollView,
+  View,
+  type LayoutChangeEvent,
+} from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText } from "./AppText";
 
@@ -10,6 +17,8 @@ export type SheetProps = {
   children?: ReactNode;
   /** Buttons pinned under the content, in one row. Give each `flex-1`. */
   footer?: ReactNode;
+  /** The content ends in a text field, which stays in view when the keyboard takes its space. */
+  endsInField?: boolean;
 };
 
 const IS_WEB = Platform.OS === "web";
@@ -43,8 +52,23 @@ function Heading({ title, subtitle }: Pick<SheetProps, "title" | "subtitle">) {
 }
 
 /** A sheet's scrim and panel, to go inside `Sheet` or `SheetRoute`. */
-export function SheetFrame({ title, subtitle, onClose, children, footer }: SheetProps) {
+export function SheetFrame({
+  title,
+  subtitle,
+  onClose,
+  children,
+  footer,
+  endsInField,
+}: SheetProps) {
   const insets = useSafeAreaInsets();
+  const content = useRef<ScrollView>(null);
+  const lastHeight = useRef(0);
+
+  function onLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    if (endsInField && layout.height < lastHeight.current) content.current?.scrollToEnd();
+    lastHeight.current = layout.height;
+  }
+
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
       <View className="flex-1 justify-end bg-black/40" style={{ paddingTop: insets.top + 24 }}>
@@ -55,6 +79,8 @@ export function SheetFrame({ title, subtitle, onClose, children, footer }: Sheet
           style={{ paddingBottom: insets.bottom + 16 }}
         >
           <ScrollView
+            ref={content}
+            onLayout={onLayout}
             keyboardShouldPersistTaps="handled"
             contentContainerClassName="gap-3 px-4 pt-5"
           >
