@@ -48,7 +48,6 @@ async function restoreRows(tx: Database, file: string, { columns, demo }: Manife
     // The embedded database holds the event loop, on which a server answers searches.
     await setImmediate();
   }
-  await tables.keepRestoredPhotos(tx);
   await setDemo(tx, demo);
   await tables.analyseTables(tx);
 }

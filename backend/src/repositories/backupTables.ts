@@ -8,6 +8,7 @@ import * as accounts from "../db/schema/accounts";
 import * as catalogue from "../db/schema/catalogue";
 import * as memberData from "../db/schema/memberData";
 import { readDesires } from "./catalogueReads";
+import { discardPhotos } from "./photoDisposal";
 
 const ROWS_PER_PART = 2_000;
 
@@ -97,16 +98,8 @@ export async function postponePhotoSweep(db: Database) {
   await db.update(catalogue.discardedPhotos).set({ discardedAt: sql`now()` });
 }
 
-/** Takes the photos that have a row again off the sweep's list. */
-export async function keepRestoredPhotos(tx: Database) {
-  const { discardedPhotos, photos } = catalogue;
-  await tx.execute(sql`delete from ${discardedPhotos} where id in (select id from ${photos})`);
-}
-
 export async function deleteEverything(tx: Database) {
-  const { discardedPhotos, photos } = catalogue;
-  await tx.execute(sql`
-    insert into ${discardedPhotos} (id) select id from ${photos} on conflict do nothing`);
+  await discardPhotos(tx);
   for (const table of [...KEPT, ...SIGN_IN_TABLES].reverse()) await tx.delete(table);
 }
 

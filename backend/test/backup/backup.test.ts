@@ -6,9 +6,9 @@ import { afterAll, beforeEach, expect, test } from "vitest";
 import { readArchive, writeArchive } from "../../src/backup/archive";
 import { runInServer } from "../../src/cli/handOver";
 import { sessions } from "../../src/db/schema/accounts";
-import { discardedPhotos } from "../../src/db/schema/catalogue";
 import { BACKUP_COLUMNS, TABLES_LEFT_OUT } from "../../src/repositories/backupTables";
 import { setDemo } from "../../src/repositories/catalogueWrites";
+import { takeDiscardedPhotos } from "../../src/repositories/photoDisposal";
 import { photosDir } from "../../src/services/photos";
 import { clientOf, signedInMember } from "../../src/testing/members";
 import { temporaryFolder } from "../../src/testing/temporaryFolder";
@@ -110,8 +110,8 @@ test("data is replaced only when asked", async () => {
 
   // Only the photo that the backup lacks is left for the sweep.
   await command(target, "restore", file, "--replace");
-  const discarded = await target.db.select().from(discardedPhotos);
-  expect(discarded).toMatchObject([{ id: JSON.parse(before.photos[0]).id }]);
+  const swept = await takeDiscardedPhotos(target.db, new Date(Date.now() + 60_000));
+  expect(swept).toEqual([JSON.parse(before.photos[0]).id]);
 });
 
 test.each([
