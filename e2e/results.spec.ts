@@ -115,3 +115,39 @@ test("a change made just before opening a room is kept", async ({ page }) => {
   await expect(page.getByRole("checkbox", { name: "Open now" })).toBeChecked();
   await expect(page).toHaveURL(/open=1/);
 });
+
+test("a late position does not move the rooms under the finger", async ({ page, context }) => {
+  await firstVisit(page, "/results?desires=jacuzzi");
+  await button(page, "Sort by: Distance").waitFor();
+  await page.getByTestId("room-card").first().focus();
+  const [nearest] = await cardSentences(page);
+
+  await context.setGeolocation({ latitude: 19.3, longitude: -99.16 });
+  await page.clock.fastForward("05:00");
+  await page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
+  const offer = button(page, "Update results");
+  await expect(offer).toBeVisible();
+  expect((await cardSentences(page))[0]).toBe(nearest);
+  await offer.click();
+  await expect.poll(async () => (await cardSentences(page))[0]).not.toBe(nearest);
+});
+
+test("every layout shows a skeleton, then Retry, then the rooms", async ({ page, standIn }) => {
+  const inEveryLayout = async (part) => {
+    for (const layout of ["Grid", "Map", "List"]) {
+      await page.getByRole("radio", { name: layout }).click();
+      await expect(part).toBeVisible();
+    }
+  };
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  await page.route("**/api/v1/rooms*", (route) => held.then(() => route.continue()));
+  await standIn.fault({ path: "/rooms", fail: 503 });
+  await firstVisit(page, "/results?desires=jacuzzi");
+  await inEveryLayout(page.getByRole("progressbar"));
+  release();
+  await inEveryLayout(button(page, "Retry"));
+  await standIn.clearFaults();
+  await button(page, "Retry").click();
+  await inEveryLayout(page.getByTestId(/^(room-card|map-pin)$/).first());
+});

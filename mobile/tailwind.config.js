@@ -22,7 +22,7 @@ module.exports = {
     spacing: pixelSpacing,
     extend: {
       fontFamily: { regular: inter("Regular"), strong: inter("SemiBold") },
-      maxWidth: { column: "640px", wide: "1120px" },
+      maxWidth: { column: "640px" },
     },
   },
 };

@@ -57,7 +57,6 @@ export function ResultsScreen() {
     <Screen
       title={countText ?? t(needsPosition ? "home.nearest" : "results.title")}
       leading="back"
-      wide
       actions={<LayoutSwitch />}
       toolbar={
         <View className="pb-1">

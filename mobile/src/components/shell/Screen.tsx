@@ -22,12 +22,10 @@ type Props = {
   toolbar?: ReactNode;
   /** The main action, pinned at the bottom. Without it, content keeps clear of the home bar itself. */
   footer?: ReactNode;
-  /** Lets the header spread as far as a grid does. */
-  wide?: boolean;
   children: ReactNode;
 };
 
-export function Screen({ title, leading, actions, toolbar, footer, wide, children }: Props) {
+export function Screen({ title, leading, actions, toolbar, footer, children }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { width } = useWindowDimensions();
@@ -40,7 +38,7 @@ export function Screen({ title, leading, actions, toolbar, footer, wide, childre
       style={{ paddingLeft: insets.left, paddingRight: insets.right }}
     >
       <View className="border-b border-line bg-surface" style={{ paddingTop: insets.top }}>
-        <View className={`w-full self-center ${wide ? "max-w-wide" : "max-w-column"}`}>
+        <View className="w-full max-w-column self-center">
           <View className="min-h-14 flex-row items-center gap-1 pl-1 pr-3">
             {leading === "menu" ? (
               <IconButton
