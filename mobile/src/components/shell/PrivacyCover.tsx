@@ -1,14 +1,21 @@
-import { useEffect, useState } from "react";
+import { useSyncExternalStore } from "react";
 import { AppState, View } from "react-native";
+import { FullWindowOverlay } from "react-native-screens";
 
-/** A plain page over the app while it is not in front, which is what the app switcher shows. */
+function onAppStateChange(notify: () => void) {
+  const subscription = AppState.addEventListener("change", notify);
+  return () => subscription.remove();
+}
+
+const isLeft = () => ["inactive", "background"].includes(AppState.currentState);
+
+/** A plain page over the whole window, sheets included, which is what iOS's app switcher shows. */
 export function PrivacyCover() {
-  const [isCovered, setIsCovered] = useState(false);
-  useEffect(() => {
-    const subscription = AppState.addEventListener("change", (state) =>
-      setIsCovered(state !== "active"),
-    );
-    return () => subscription.remove();
-  }, []);
-  return isCovered ? <View testID="privacy-cover" className="absolute inset-0 bg-page" /> : null;
+  const isCovered = useSyncExternalStore(onAppStateChange, isLeft);
+  if (!isCovered) return null;
+  return (
+    <FullWindowOverlay>
+      <View testID="privacy-cover" className="flex-1 bg-page" />
+    </FullWindowOverlay>
+  );
 }
