@@ -5,9 +5,12 @@ import { usePositionStore } from "@/store/positionStore";
 import { deviceLocation as source } from "./deviceLocation";
 
 const FIX_TIMEOUT_MS = 10_000;
+const SETTINGS_CHECK_MS = 2000;
 
 let latestAttempt = 0;
 let wasGranted = false;
+
+const isUpToSettings = (status: string) => status === "denied" || status === "switchedOff";
 
 function accept(fix: Fix | null) {
   const held = usePositionStore.getState().fix;
@@ -33,12 +36,14 @@ export async function locate({ ask = false } = {}) {
   // A fix that comes after the timer is still taken.
   const timer = setTimeout(giveUp, FIX_TIMEOUT_MS);
   try {
-    if (!(await isAllowed(ask))) {
-      usePositionStore.setState({ fix: null, status: "denied" });
-    } else if (!(await source.isSwitchedOn())) {
+    const isGranted = await isAllowed(ask);
+    // The switch comes first: while it is off, iOS reports every app as denied.
+    if (!(await source.isSwitchedOn())) {
       usePositionStore.setState({ fix: null, status: "switchedOff" });
+    } else if (!isGranted) {
+      usePositionStore.setState({ fix: null, status: "denied" });
     } else {
-      if (usePositionStore.getState().status === "denied")
+      if (isUpToSettings(usePositionStore.getState().status))
         usePositionStore.setState({ status: "locating" });
       accept(await source.lastKnown());
       const fix = await source.current();
@@ -61,4 +66,12 @@ export function keepLocating({ ask }: { ask: boolean }) {
     clearInterval(timer);
     stopListening();
   };
+}
+
+/** Android's quick settings and a browser's site settings change without the app being left. */
+export function watchSettings() {
+  const timer = setInterval(() => {
+    if (isInForeground() && isUpToSettings(usePositionStore.getState().status)) void locate();
+  }, SETTINGS_CHECK_MS);
+  return () => clearInterval(timer);
 }
