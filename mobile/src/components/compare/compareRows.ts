@@ -1,0 +1,61 @@
+import type { CityDate } from "@lhf/domain/catalogue";
+import { weekdayOf } from "@lhf/domain/cityTime";
+import type { Listing } from "@lhf/domain/matching";
+import type { TFunction } from "i18next";
+import type { ListingFacts } from "@/components/catalogue/listingFacts";
+import { formatHours, pricedStays } from "@/components/room/roomTexts";
+import type { Tone } from "@/components/ui/tones";
+
+export type Compared = Listing & { facts: ListingFacts };
+
+/** `value` is what the eye compares along the row. */
+export type Cell = { value?: string; isStarred?: boolean; note?: string; noteTone?: Tone };
+
+export type Row = { title: string; isPrice?: boolean; cellOf: (compared: Compared) => Cell };
+
+function stayCell({ room }: Compared): Cell {
+  const [shortest, ...longer] = pricedStays(room);
+  const offers = longer.map(({ hours, amount }) =>
+    amount ? `${hours}\u00a0h: ${amount}` : `${hours}\u00a0h`,
+  );
+  return { value: shortest && `${shortest.hours} h`, note: offers.join("\n") };
+}
+
+/** The lines of the table. Without a position there is none for distance. */
+export function compareRows(t: TFunction, date: CityDate, hasPosition: boolean): Row[] {
+  const distance: Row = {
+    title: t("compare.distance"),
+    cellOf: ({ facts }) => ({ value: facts.distance, note: facts.zone }),
+  };
+  return [
+    {
+      title: t("compare.price"),
+      isPrice: true,
+      cellOf: ({ facts }) => ({ value: facts.price?.amount, note: facts.missingPrice }),
+    },
+    { title: t("compare.stay"), cellOf: stayCell },
+    {
+      title: t("room.hours"),
+      cellOf: ({ venue, facts: { open } }) =>
+        venue.openHours.length === 0
+          ? { note: open.label }
+          : {
+              value: formatHours(t, venue, weekdayOf(date)),
+              note: t(open.tone === "open" ? "compare.openNow" : "compare.closedNow"),
+              noteTone: open.tone,
+            },
+    },
+    ...(hasPosition ? [distance] : []),
+    {
+      title: t("compare.rating"),
+      cellOf: ({ facts: { rating, unrated } }) =>
+        rating
+          ? {
+              value: rating.average,
+              isStarred: true,
+              note: t("rating.count", { count: rating.count }),
+            }
+          : { value: unrated },
+    },
+  ];
+}
