@@ -27,3 +27,10 @@ test("the documentation asks for a token on the calls that need one", () => {
   expect(paths["/api/v1/auth/email-code"].post.security).toBeUndefined();
   expect(paths["/api/v1/rooms"].get.security).toBeUndefined();
 });
+
+test("the documentation's page allows no other host, and a missing file is the usual refusal", async () => {
+  const page = await backend.app.inject("/api/docs");
+  expect(page.headers["content-type"]).toContain("text/html");
+  expect(page.headers["content-security-policy"]).toMatch(/^default-src 'self';/);
+  expect((await backend.app.inject("/api/docs/static/nothing.js")).json().code).toBe("not_found");
+});

@@ -49,28 +49,32 @@ export const readVenues = async (db: Database, only?: string[]) =>
       .orderBy(sql`${venues.id} collate "C"`)
   ).map(venueOfRow);
 
+const roomColumns = {
+  id: rooms.id,
+  venueId: rooms.venueId,
+  name: rooms.name,
+  photos: rooms.photoIds,
+  coverHash: photos.thumbHash,
+  attractions: rooms.attractions,
+  moods: rooms.moods,
+  stayOptions: rooms.stayOptions,
+  active: rooms.active,
+  ...ratingColumns,
+};
+
+/** As one JSON value, like a day's prices. */
 export async function readRooms(db: Database, only?: string[]): Promise<UnpricedRoom[]> {
-  const rows = await db
-    .select({
-      id: rooms.id,
-      venueId: rooms.venueId,
-      name: rooms.name,
-      photos: rooms.photoIds,
-      coverHash: photos.thumbHash,
-      attractions: rooms.attractions,
-      moods: rooms.moods,
-      stayOptions: rooms.stayOptions,
-      active: rooms.active,
-      ...ratingColumns,
-    })
+  const fields = Object.entries(roomColumns).map(([name, column]) => sql`${name}::text, ${column}`);
+  const room = sql`json_build_object(${sql.join(fields, sql`, `)})`;
+  const [row] = await db
+    .select({ all: sql<UnpricedRoom[] | null>`json_agg(${room} order by ${rooms.id} collate "C")` })
     .from(rooms)
     .leftJoin(photos, eq(photos.id, sql`${rooms.photoIds}[1]`))
-    .where(only && inArray(rooms.id, only))
-    .orderBy(sql`${rooms.id} collate "C"`);
-  return rows.map((row) => ({
-    ...row,
-    photos: row.photos.map((id) => photoUrl(id)),
-    coverHash: row.coverHash ?? undefined,
+    .where(only && inArray(rooms.id, only));
+  return (row!.all ?? []).map((stored) => ({
+    ...stored,
+    photos: stored.photos.map((id) => photoUrl(id)),
+    coverHash: stored.coverHash ?? undefined,
   }));
 }
 
