@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import type { PhotoProps } from "./Photo.types";
 
 /** Fills its parent. */
-export function Photo({ url, thumbHash, fit, onError }: PhotoProps) {
+export function Photo({ url, thumbHash, fit, isZoomable, onRatio, onError }: PhotoProps) {
   return (
     <Image
       alt=""
@@ -14,6 +14,8 @@ export function Photo({ url, thumbHash, fit, onError }: PhotoProps) {
       recyclingKey={url}
       cachePolicy="memory-disk"
       style={StyleSheet.absoluteFill}
+      allowDownscaling={!isZoomable}
+      onLoad={onRatio && (({ source }) => onRatio(source.width / source.height))}
       onError={onError}
     />
   );

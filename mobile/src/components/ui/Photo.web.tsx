@@ -17,7 +17,7 @@ function blurWhileLoading(image: HTMLImageElement | null, thumbHash: string | un
 }
 
 /** Fills its parent. A plain image: expo-image's web version was a fifth of a card's cost. */
-export function Photo({ url, thumbHash, fit, onError }: PhotoProps) {
+export function Photo({ url, thumbHash, fit, onRatio, onError }: PhotoProps) {
   return (
     <img
       // A recycled card must not go on showing its last room's photo.
@@ -28,6 +28,9 @@ export function Photo({ url, thumbHash, fit, onError }: PhotoProps) {
       decoding="async"
       draggable={false}
       className={`absolute inset-0 h-full w-full bg-center bg-no-repeat ${FITS[fit]}`}
+      onLoad={
+        onRatio && (({ currentTarget: image }) => onRatio(image.naturalWidth / image.naturalHeight))
+      }
       onError={onError}
     />
   );

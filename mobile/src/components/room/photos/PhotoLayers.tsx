@@ -1,6 +1,6 @@
 import { resizedPhotoUrl, type PhotoSize } from "@lhf/domain/photos";
-import { Image } from "expo-image";
-import { StyleSheet } from "react-native";
+import { useState } from "react";
+import { Photo } from "@/components/ui/Photo";
 import { serverUrl } from "@/lib/serverUrl";
 
 type Props = {
@@ -12,16 +12,18 @@ type Props = {
 
 /** Lays each size over the last as it arrives, so a weak signal never blanks a photo. */
 export function PhotoLayers({ url, sizes, onRatio }: Props) {
-  return sizes.map((size) => (
-    <Image
-      key={size}
-      alt=""
-      source={serverUrl(resizedPhotoUrl(url, size))}
-      cachePolicy="memory-disk"
-      // Scaled down to its frame, the largest would be no sharper when zoomed.
-      allowDownscaling={size !== "full"}
-      style={StyleSheet.absoluteFill}
-      onLoad={({ source }) => onRatio?.(source.width / source.height)}
-    />
-  ));
+  const [failed, setFailed] = useState<PhotoSize[]>([]);
+  return sizes
+    .filter((size) => !failed.includes(size))
+    .map((size) => (
+      <Photo
+        key={size}
+        url={serverUrl(resizedPhotoUrl(url, size))}
+        thumbHash={undefined}
+        fit="cover"
+        isZoomable={size === "full"}
+        onRatio={onRatio}
+        onError={() => setFailed((earlier) => [...earlier, size])}
+      />
+    ));
 }
