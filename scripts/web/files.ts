@@ -1,5 +1,5 @@
 import { hash } from "node:crypto";
-import { readdir, writeFile } from "node:fs/promises";
+import { readdir, readFile, writeFile } from "node:fs/promises";
 import { join, sep } from "node:path";
 
 /** Paths under `folder`, written with forward slashes on every system. */
@@ -11,4 +11,9 @@ export async function writeNamedByContent(site: string, name: string, bytes: Uin
   const address = `/_expo/static/${name.replace(".", `-${hash("md5", bytes)}.`)}`;
   await writeFile(join(site, address), bytes);
   return address;
+}
+
+export async function editPage(site: string, text: string, replacement: string) {
+  const page = join(site, "index.html");
+  await writeFile(page, (await readFile(page, "utf8")).replace(text, replacement));
 }

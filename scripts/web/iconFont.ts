@@ -1,9 +1,9 @@
 import GLYPHS from "@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json";
-import { readFile, writeFile } from "node:fs/promises";
+import { readFile } from "node:fs/promises";
 import { join } from "node:path";
 import subsetFont from "subset-font";
 import { ROOT } from "../npm";
-import { pathsUnder, writeNamedByContent } from "./files";
+import { editPage, pathsUnder, writeNamedByContent } from "./files";
 
 const WHOLE_FONT = "@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf";
 const QUOTED_WORD = /(?<=["'`])[a-z\d-]+(?=["'`])/g;
@@ -31,9 +31,8 @@ export async function addIconFont(site: string) {
   const font = await subsetFont(whole, String.fromCodePoint(...used), { targetFormat: "woff2" });
   const address = await writeNamedByContent(site, "icons.woff2", font);
 
-  const page = join(site, "index.html");
   const tags =
     `<link rel="preload" href="${address}" as="font" crossorigin>` +
     `<style>@font-face{font-family:Icons-Used;src:url(${address});font-display:block}</style>`;
-  await writeFile(page, (await readFile(page, "utf8")).replace("</head>", `${tags}</head>`));
+  await editPage(site, "</head>", `${tags}</head>`);
 }

@@ -6,7 +6,6 @@ import { ROOT } from "../npm";
 import { pathsUnder, writeNamedByContent } from "./files";
 
 const NAMED_BY_CONTENT = /\.(js|css|woff2)$/;
-const NAMED_BY_ROLE = ["index.html", "favicon.svg"];
 
 /** The first word of each screen's address. Other addresses, such as /editor, are the server's. */
 async function screenNames() {
@@ -20,12 +19,7 @@ export async function addServiceWorker(site: string) {
     ...(await pathsUnder(site))
       .filter((path) => NAMED_BY_CONTENT.test(path))
       .map((path) => ({ url: `/${path}`, revision: null })),
-    ...(await Promise.all(
-      NAMED_BY_ROLE.map(async (path) => ({
-        url: `/${path}`,
-        revision: hash("md5", await readFile(join(site, path))),
-      })),
-    )),
+    { url: "/index.html", revision: hash("md5", await readFile(join(site, "index.html"))) },
   ];
   const { outputFiles } = await build({
     entryPoints: [join(import.meta.dirname, "worker.ts")],
