@@ -2,10 +2,10 @@
 
 export type Check = (value: unknown) => boolean;
 
-export const text: Check = (value) => typeof value === "string";
+const text: Check = (value) => typeof value === "string";
 export const number: Check = Number.isFinite;
 
-export const listOf =
+const listOf =
   (item: Check): Check =>
   (value) =>
     Array.isArray(value) && value.every(item);

@@ -9,11 +9,11 @@ const INDEX_KEY = `${PREFIX}index`;
 const ROW_CHARS = 800_000;
 const BUDGET_CHARS = 4_400_000;
 
-export type SavedAnswer = { name: string; savedAt: number; etag?: string; data: unknown };
+type SavedAnswer = { name: string; savedAt: number; etag?: string; data: unknown };
 type IndexEntry = Omit<SavedAnswer, "data"> & { chars: number };
 
 /** Picks the names worth keeping, the most valuable first, from all names, the newest first. */
-export type KeepPolicy = (names: string[]) => string[];
+type KeepPolicy = (names: string[]) => string[];
 
 export const isFresh = (savedAt: number, now: number) => Math.abs(now - savedAt) < DAY_MS;
 
