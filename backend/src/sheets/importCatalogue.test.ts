@@ -175,8 +175,8 @@ describe("photos", () => {
       }),
     };
     expect(places((await applied(files)).notices)).toEqual([
-      "sheet_ignored credits.csv",
-      "photo_unused x/otra.jpg",
+      "sheet_ignored fotos/credits.csv",
+      "photo_unused más.zip/x/otra.jpg",
     ]);
     const ids = await photoIds();
     expect(ids).toEqual([greenId, expect.any(String), redId]);
@@ -184,6 +184,15 @@ describe("photos", () => {
       ids.filter((id) => existsSync(photoPath(imports.backend.context.config.dataDir, id))),
     ).toEqual(ids);
     expect((await writingNothing(files)).outcome).toBe("applied");
+  });
+
+  test("of one name are told apart by their folders", async () => {
+    const files = { "101/a.jpg": await picture("red"), "102/a.jpg": await picture("blue") };
+    await applied({ ...SHEETS, ...files, ...showing("102/a.jpg, C:\\fotos\\101\\a.jpg") });
+    expect(await photoIds()).toHaveLength(2);
+    expect(await refused({ "101/a.jpg": files["101/a.jpg"], ...showing("103/a.jpg") })).toEqual([
+      "photo_missing photos.csv:2:photos",
+    ]);
   });
 
   test("stay under an empty cell, and are dropped only if that is allowed", async () => {
@@ -222,6 +231,7 @@ test("the demo gives way wholly, with its members, or not at all", async () => {
 
   expect(await refused(SHEETS)).toEqual(["needs_replace_demo"]);
   expect((await writingNothing(SHEETS, { dryRun: true })).needs.replaceDemo).toBe(true);
+  expect(await refused(onDemoVenue, { dryRun: true })).toContain("needs_replace_demo");
   expect(await refused(onDemoVenue, { replaceDemo: true })).toEqual([
     "unknown_venue rooms.csv:2:venue_id",
   ]);

@@ -3,6 +3,8 @@ import type { FileRefusal, Findings } from "./findings";
 import type { Plan } from "./plan/plan";
 import { noChanges } from "./plan/table";
 
+const MISSING_RECORD = ["unknown_venue", "unknown_room", "required_for_new"];
+
 /** Reading and comparing each go through the rows; the editor goes through them once. */
 function inSheetOrder({ total, first }: NoteList, sheets: ImportReport["sheets"]): NoteList {
   const rank = (name?: string) => sheets.findIndex((sheet) => sheet.name === name);
@@ -28,8 +30,9 @@ export function reportOn(
   const { findings, desires, venues, rooms, prices } = plan;
   const { problems, clears } = findings;
   const needs = { allowClear: clears.total > 0, replaceDemo: plan.demo };
-  // With other problems, the demo is still named: it is why its rooms are unknown.
-  if (needs.replaceDemo && !replaceDemo && (!dryRun || problems.total > 0)) {
+  // A dry run names the demo only where it may be why a venue or a room is unknown.
+  const missesRecords = problems.first.some(({ code }) => MISSING_RECORD.includes(code));
+  if (needs.replaceDemo && !replaceDemo && (!dryRun || missesRecords)) {
     problems.lead({}, "needs_replace_demo");
   }
   if (needs.allowClear && !allowClear && !dryRun) {

@@ -160,7 +160,7 @@ test("rows that are not read are named, and a price list may describe its rooms"
 
 test.each([
   ["unknown_sheet notes.csv", { "notes.csv": lines("a,b", "1,2") }],
-  ["unknown_sheet precios.csv", { "folder/precios.csv": lines("a,b", "1,2") }],
+  ["unknown_sheet folder/precios.csv", { "folder/precios.csv": lines("a,b", "1,2") }],
   ["unreadable_file old.xls", { "old.xls": Buffer.from("d0cf11e0a1b11ae10000000000", "hex") }],
   ["unreadable_file cut.xlsx", { "cut.xlsx": "PK\x03\x04 and no more" }],
   ["unreadable_file cut.zip", { "cut.zip": "PK\x03\x04 and no more" }],

@@ -126,7 +126,7 @@ describe("past a limit", () => {
   test("of size, nothing is unzipped", async () => {
     const zip = await zipOf({ "xl/sheet.xml": tooLarge(), "big.csv": tooLarge() });
     expect(await refused({ "book.xlsx": zip })).toEqual(["too_large book.xlsx"]);
-    expect(await refused({ "all.zip": zip })).toEqual(["too_large big.csv"]);
+    expect(await refused({ "all.zip": zip })).toEqual(["too_large all.zip/big.csv"]);
     expect(await refused({ "big.csv": tooLarge() })).toEqual(["too_large big.csv"]);
   });
 

@@ -5,9 +5,13 @@ import type {
   ImportProgress,
   ImportReport,
 } from "@lhf/domain/importReport";
+import type { FileWithPath } from "react-dropzone";
 import { api, API_ROOT, ApiError, unreachable } from "./client";
 
 export const exportUrl = (format: ExportFormat) => `${API_ROOT}/editor/export?format=${format}`;
+
+/** With its folders, where a whole folder was dropped. */
+export const pathOf = (file: FileWithPath) => (file.path ?? file.name).replace(/^\.?\//, "");
 
 export type SendProgress = ImportProgress | { phase: "sending"; done: number; total: number };
 
@@ -23,7 +27,7 @@ export async function importFiles(
   onProgress: (progress: SendProgress) => void,
 ): Promise<ImportReport> {
   const body = new FormData();
-  for (const file of files) body.append("file", file, file.name);
+  for (const file of files) body.append("file", file, pathOf(file));
   const { data } = await api.post<string>("/editor/import", body, {
     params: options,
     timeout: 0,

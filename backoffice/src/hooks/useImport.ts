@@ -2,12 +2,14 @@ import { IMPORT_LIMITS, type ImportOptions } from "@lhf/domain/importReport";
 import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { useState } from "react";
 import { ApiError } from "@/api/client";
-import { importFiles, type SendProgress } from "@/api/files";
+import { importFiles, pathOf, type SendProgress } from "@/api/files";
 import { useUnsavedChanges } from "@/components/shell/LeaveGuardProvider";
 
 export type Consents = Omit<ImportOptions, "dryRun">;
 
 const NO_CONSENTS: Consents = { allowClear: false, replaceDemo: false };
+
+const isPhoto = ({ type }: File) => type.startsWith("image/");
 
 /** Every change to the chosen files is tried in a dry run; only `apply` writes. */
 export function useImport() {
@@ -50,8 +52,10 @@ export function useImport() {
     check,
     /** A file given again takes the place of its namesake, as after mending it. */
     add: (added: File[]) => {
-      const names = new Set(added.map(({ name }) => name));
-      check([...files.filter(({ name }) => !names.has(name)), ...added]);
+      const paths = new Set(added.map(pathOf));
+      const chosen = [...files.filter((file) => !paths.has(pathOf(file))), ...added];
+      // Only the first few are listed, and the sheets matter most.
+      check(chosen.sort((a, b) => Number(isPhoto(a)) - Number(isPhoto(b))));
     },
     apply: () => run.mutate({ sent: files, options: { ...consents, dryRun: false } }),
   };

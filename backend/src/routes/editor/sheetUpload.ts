@@ -9,6 +9,8 @@ import { isPhotoName, isZipName, type ImportInput } from "../../sheets/files/gat
 const { sheetBytes, uploadBytes, files } = IMPORT_LIMITS;
 
 export const UPLOAD_OPTIONS = {
+  // Folders tell photos of one name apart. No name is ever used as a path here.
+  preservePath: true,
   limits: { fileSize: uploadBytes, files, parts: files, fields: 10, fieldSize: 1024 },
 };
 

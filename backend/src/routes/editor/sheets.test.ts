@@ -28,8 +28,10 @@ const eventsOf = ({ body }) => body.trim().split("\n").map(JSON.parse);
 test("an upload tells its progress, and the exported zip restores it elsewhere", async () => {
   const files = {
     ...SHEETS,
-    "fotos.csv": lines("id,photos", "suite,baño.jpg"),
-    "baño.jpg": await picture("red"),
+    "fotos.csv": lines("id,photos", "suite,101/baño.jpg"),
+    "101/baño.jpg": await picture("red"),
+    "102/baño.jpg": await picture("blue"),
+    "102/~$libro.xlsx": "",
   };
   const events = eventsOf(await upload(files));
   const phases = new Set(events.map(({ phase, report }) => phase ?? report.outcome));

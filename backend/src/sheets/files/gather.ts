@@ -65,12 +65,13 @@ export async function gatherFiles(
   for (const input of inputs) {
     try {
       const contents = await contentsOf(input);
-      for (const file of contents ?? [await onDisk(input.path, input.name)]) {
-        if (contents && CLUTTER.test(file.name)) continue;
+      // A browser sends a dropped folder as its files, with the folder in their names.
+      const optional = Boolean(contents) || input.name.includes("/");
+      for (const found of contents ?? [await onDisk(input.path, input.name)]) {
+        if (optional && CLUTTER.test(found.name)) continue;
+        const file = contents ? { ...found, name: `${input.name}/${found.name}` } : found;
         if (isPhotoName(file.name)) gathered.photos.push(file);
-        else if (!contents || SHEET.test(file.name)) {
-          gathered.sheets.push({ ...file, optional: Boolean(contents) });
-        }
+        else if (!optional || SHEET.test(file.name)) gathered.sheets.push({ ...file, optional });
       }
     } catch (error) {
       gathered.close();

@@ -19,6 +19,8 @@ import { photoFileName } from "../layout";
 const AT_ONCE = 3;
 
 const pathKey = (name: string) => name.replaceAll("\\", "/").normalize("NFC").toLowerCase();
+const endsWithPath = (name: string, end: string) =>
+  path.posix.join("/", pathKey(name)).endsWith(path.posix.join("/", pathKey(end)));
 const baseKey = (name: string) => path.posix.basename(pathKey(name));
 
 // Every item runs to its end, so that nothing is still writing when a failure is cleaned up after.
@@ -77,11 +79,11 @@ export class ImportPhotos {
 
   async #find(value: string): Promise<StoredPhoto | Flaw> {
     const namesakes = this.#files.get(baseKey(value)) ?? [];
-    const inFolder = namesakes.filter((file) =>
-      `/${pathKey(file.name)}`.endsWith(`/${pathKey(value)}`),
-    );
+    // `101/bed.jpg` is never the `bed.jpg` of another folder, but may be one given without any.
+    const inFolder = namesakes.filter((file) => endsWithPath(file.name, value));
+    const loose = namesakes.filter((file) => endsWithPath(value, file.name));
     const photos: StoredPhoto[] = [];
-    for (const file of inFolder.length > 0 ? inFolder : namesakes) {
+    for (const file of inFolder.length > 0 ? inFolder : loose) {
       if (!this.#results.has(file)) this.#results.set(file, this.#encode(file));
       const photo = await this.#results.get(file)!;
       if (photo instanceof Flaw) return photo;

@@ -1,7 +1,7 @@
 import { importTerm } from "@lhf/domain/importTexts";
 import { X } from "lucide-react";
 import { useTranslation } from "react-i18next";
-import type { SendProgress } from "@/api/files";
+import { pathOf, type SendProgress } from "@/api/files";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { CheckboxRow } from "@/components/ui/CheckboxRow";
@@ -28,8 +28,8 @@ function ProgressBar({ progress }: { progress: SendProgress | null }) {
         {phase}…
       </span>
       <progress
-        value={progress?.total ? progress.done / progress.total : undefined}
-        className="block w-full"
+        value={progress?.total ? progress.done / progress.total : 0}
+        className="block h-2 w-full appearance-none overflow-hidden rounded-full bg-page [&::-moz-progress-bar]:bg-primary [&::-webkit-progress-bar]:bg-page [&::-webkit-progress-value]:bg-primary"
       />
     </label>
   );
@@ -53,10 +53,10 @@ export function ImportCard() {
         <ul className="flex flex-wrap items-center gap-2">
           {files.slice(0, FILES_NAMED).map((file, position) => (
             <li key={position} className="flex max-w-full items-center rounded-lg border pl-3">
-              <span className="truncate">{file.name}</span>
+              <span className="truncate">{pathOf(file)}</span>
               <IconButton
                 icon={X}
-                label={t("files.remove", { name: file.name })}
+                label={t("files.remove", { name: pathOf(file) })}
                 disabled={isRunning}
                 onClick={() => check(files.filter((other) => other !== file))}
               />

@@ -5,7 +5,7 @@ import {
   type NoteList,
   type SheetKind,
 } from "@lhf/domain/importReport";
-import { describeNote, describeSheet, importTerm } from "@lhf/domain/importTexts";
+import { describeNote, describePlace, describeSheet, importTerm } from "@lhf/domain/importTexts";
 import { useTranslation } from "react-i18next";
 import { DataTable } from "@/components/ui/DataTable";
 import { Notice } from "@/components/ui/Notice";
@@ -32,12 +32,17 @@ function Notes({ name, notes: { total, first } }: NotesProps) {
         rows={first}
         keyOf={(_, position) => position}
         columns={[
-          { head: t("files.sheet"), cell: (note) => note.sheet },
-          { head: importTerm("row", language), cell: (note) => note.row },
-          { head: importTerm("column", language), cell: (note) => note.column },
+          { head: t("files.sheet"), cell: (note) => note.sheet, wideOnly: true },
+          { head: importTerm("row", language), cell: (note) => note.row, wideOnly: true },
+          { head: importTerm("column", language), cell: (note) => note.column, wideOnly: true },
           {
             head: t("files.note"),
-            cell: (note) => <p className="min-w-56">{describeNote(note, language)}</p>,
+            cell: (note) => (
+              <div className="[overflow-wrap:anywhere]">
+                <p className="text-muted md:hidden">{describePlace(note, language)}</p>
+                <p>{describeNote(note, language)}</p>
+              </div>
+            ),
           },
         ]}
       />
