@@ -20,6 +20,7 @@ type Field<Row> = keyof Row & string;
 
 const columnName = (field: string) => sql.identifier(toSnakeCase(field));
 const commas = (parts: SQL[]) => sql.join(parts, sql`, `);
+const names = (fields: string[]) => commas(fields.map((field) => sql`${columnName(field)}`));
 const columnsOf = (alias: string, fields: string[]) =>
   commas(fields.map((field) => sql`${sql.identifier(alias)}.${columnName(field)}`));
 
@@ -29,17 +30,15 @@ function* givenRows<Row>(table: PgTable, fields: Field<Row>[], rows: readonly Ro
   const types = fields.map(
     (field) => sql`${sql.identifier(field)} ${sql.raw(columns[field]!.getSQLType())}`,
   );
-  const names = commas(fields.map((field) => sql`${columnName(field)}`));
   for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
     const json = JSON.stringify(rows.slice(start, start + ROWS_PER_STATEMENT));
-    yield sql`(select * from json_to_recordset(${json}::text::json) as sent(${commas(types)})) as given(${names})`;
+    yield sql`(select * from json_to_recordset(${json}::text::json) as sent(${commas(types)})) as given(${names(fields)})`;
   }
 }
 
 /** Keys must not repeat within `rows`. A row that would not change is left alone, version too. */
 function upsertInto<Row>(table: PgTable, key: Field<Row>[], values: Field<Row>[]) {
   const stored = getTableName(table);
-  const names = (fields: string[]) => commas(fields.map((field) => sql`${columnName(field)}`));
   const changes = values.map((field) => sql`${columnName(field)} = excluded.${columnName(field)}`);
   if ("version" in table) changes.push(sql`version = ${sql.identifier(stored)}.version + 1`);
   const fields = [...key, ...values];
@@ -77,6 +76,14 @@ export const upsertRooms = upsertInto<RoomRecord>(
 );
 
 export const upsertPrices = upsertInto<PriceRecord>(prices, PRICE_KEY, ["amountCents"]);
+
+/** Quicker than `upsertPrices`, for prices that are known to be new. */
+export async function insertPrices(db: Database, rows: readonly PriceRecord[]) {
+  const fields: Field<PriceRecord>[] = [...PRICE_KEY, "amountCents"];
+  for (const given of givenRows(prices, fields, rows)) {
+    await db.execute(sql`insert into ${prices} (${names(fields)}) select * from ${given}`);
+  }
+}
 
 export async function deletePrices(db: Database, keys: readonly PriceKey[]) {
   for (const given of givenRows(prices, PRICE_KEY, keys)) {

@@ -15,8 +15,8 @@ export const rowsToWrite = ({ desires, venues, rooms, prices }: Plan) =>
     prices.removals.length,
   );
 
-function* priceRecords({ prices }: Plan): Iterable<write.PriceRecord> {
-  for (const { series, dates } of prices.writes) {
+function* priceRecords({ prices }: Plan, fate: "added" | "changed"): Iterable<write.PriceRecord> {
+  for (const { series, [fate]: dates } of prices.writes) {
     const { roomId, stayHours, days } = series;
     for (const date of dates)
       yield { roomId, date, stayHours, amountCents: days.get(date)!.cents! };
@@ -57,5 +57,6 @@ export async function applyPlan(
   await inSteps(plan.rooms.writes, write.upsertRooms);
   await deleteStayPrices(tx, plan.prices.droppedStays);
   await inSteps(plan.prices.removals, write.deletePrices);
-  await inSteps(priceRecords(plan), write.upsertPrices);
+  await inSteps(priceRecords(plan, "changed"), write.upsertPrices);
+  await inSteps(priceRecords(plan, "added"), write.insertPrices);
 }

@@ -173,7 +173,7 @@ describe("the business directory", () => {
   const BULK = lines(
     "nom_estab|codigo_act|tipo_vial|nom_vial|numero_ext|letra_ext|nomb_asent|cod_postal|municipio|telefono|latitud|longitud",
     "MOTEL LA CAÑADA S A DE C V|721113|CALZADA|DE LOS SUEÑOS|12|B|EL EJEMPLO|04120|Coyoacán||19.3400000000|-99.1400000000",
-    "MOTEL SOL|721113|AVENIDA|AVENIDA UNO||SN|NINGUNO|07380|Gustavo A. Madero||19.49|-99.14",
+    "MOTEL SOL|721,113|AVENIDA|AVENIDA UNO|0.0|SN|NINGUNO|07380|Gustavo A. Madero||19.49|-99.14",
     "MOTEL SOL|721113|CALLE|DOS|7||CENTRO|06000|Cuauhtémoc||19.43|-99.14",
     "TACOS EL SOL|722514|CALLE|DOS|9||CENTRO|06000|Cuauhtémoc||19.43|-99.14",
   );

@@ -142,6 +142,12 @@ describe("past a limit", () => {
     expect(await refused(files)).toEqual([`too_many_rows prices.csv:${Math.ceil(1e6 / 731) + 1}`]);
   });
 
+  test("of a row or a cell, reading stops too", async () => {
+    const ending = (text) => ({ "prices.csv": lines(`${PRICES}`, `suite,2027-03-21,4, ${text}`) });
+    expect(await refused(ending('"'.repeat(2e7 + 1)))).toEqual(["broken_quotes prices.csv:2"]);
+    expect(await refused(ending("9".repeat(9_000)))).toEqual(["too_long prices.csv:2:amount"]);
+  });
+
   test("of rooms, the catalogue takes none", async () => {
     const rooms = Array.from({ length: 10_000 }, (_, at) => `r${at},pena,Room,4`);
     const files = { ...SHEETS, "more.csv": lines("id,venue_id,name,stay_hours", ...rooms) };

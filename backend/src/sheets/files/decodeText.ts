@@ -8,6 +8,7 @@ export function decodeText(bytes: Uint8Array) {
   const options = { includeEncodings: ENCODINGS, maxBytes: bytes.length || 1 };
   // The detector calls UTF-8 with a byte-order mark `utf-8-sig`, a name that iconv does not know.
   const encoding = chardet.detect(bytes, options).encoding!.replace(/-sig$/i, "");
-  const text = iconv.decode(Buffer.from(bytes), encoding).replace(/\r+\n?/g, "\n");
+  const uncopied = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
+  const text = iconv.decode(uncopied, encoding).replace(/\r+\n?/g, "\n");
   return { text, isUnicode: /^utf/i.test(encoding) };
 }

@@ -48,10 +48,11 @@ function spanOf(batch: PriceSeries[]) {
   return { from, until };
 }
 
+export type PriceWrites = { series: PriceSeries; added: CityDate[]; changed: CityDate[] };
+
 export class PlannedPrices {
   readonly counts = noChanges();
-  /** The days to write, of each series that has any. */
-  readonly writes: { series: PriceSeries; dates: CityDate[] }[] = [];
+  readonly writes: PriceWrites[] = [];
   readonly removals: PriceKey[] = [];
   /** Stays that their rooms no longer offer, whose prices go with them. */
   readonly droppedStays: Stay[] = [];
@@ -101,13 +102,15 @@ export class PlannedPrices {
 
   #compareDays(series: PriceSeries, stored: Map<CityDate, number>) {
     const { clears, changes, notices } = this.findings;
-    const dates: CityDate[] = [];
+    const writes: PriceWrites = { series, added: [], changed: [] };
+    this.writes.push(writes);
     for (const [date, price] of series.days) {
       const was = stored.get(date);
       if (price.cents === was) this.counts.unchanged++;
       else if (price.cents !== null) {
-        dates.push(date);
-        this.counts[was === undefined ? "added" : "changed"]++;
+        const fate = was === undefined ? "added" : "changed";
+        writes[fate].push(date);
+        this.counts[fate]++;
         if (was === undefined || changes.skipsNext()) continue;
         const amounts = { from: formatPesos(was), to: formatPesos(price.cents) };
         changes.add(placeOf(price, "amount"), "changed", {
@@ -123,6 +126,5 @@ export class PlannedPrices {
         clears.add(placeOf(price, "amount"), "cleared", params);
       }
     }
-    if (dates.length > 0) this.writes.push({ series, dates });
   }
 }

@@ -8,8 +8,12 @@ const ROMAN_OR_LEGAL = /(?<![\p{L}])(Ii|Iii|Iv|Vi|Vii|Viii|Ix|Xx|Xxi|Sa|Cv)(?![\
 
 export const isDirectoryRow = (row: Row<"venues">) => row.has("street") || row.has("activity");
 
+/** A code or a street number as it was before a spreadsheet made it `1,737` or `65.0`. */
+const unformatted = (text: string) =>
+  text.replace(/^(\d+)[.,]0$/, "$1").replace(/^(\d{1,3})[.,\s](\d{3})$/, "$1$2");
+
 export const isLodging = (row: Row<"venues">) =>
-  !row.text("activity") || row.text("activity").startsWith(LODGING);
+  !row.text("activity") || unformatted(row.text("activity")).startsWith(LODGING);
 
 /** The directory writes in capitals throughout. */
 export const inTitleCase = (text: string) =>
@@ -23,14 +27,16 @@ export const inTitleCase = (text: string) =>
 
 /** `Calzada de Tlalpan 1737, San Diego Churubusco, 04120 Coyoacán`, from the directory's parts. */
 export function directoryAddress(row: Row<"venues">): string {
-  const part = (field: Parameters<typeof row.text>[0]) =>
-    NO_VALUE.test(row.text(field)) ? "" : inTitleCase(row.text(field));
+  const part = (field: Parameters<typeof row.text>[0]) => {
+    const text = unformatted(row.text(field));
+    return NO_VALUE.test(text) ? "" : inTitleCase(text);
+  };
   const joined = (separator: string, ...parts: string[]) => parts.filter(Boolean).join(separator);
 
   const street = part("street");
   const type = part("street_type").replace(/^Eje Vial$/, "Eje");
   const namesItsType = /^(Avenida|Calzada|Calle|Eje|Andador|Camino|Carretera) /.test(street);
-  const number = part("street_number").replace(/\.0$/, "");
+  const number = part("street_number");
   // A spreadsheet drops a postcode's leading zero.
   const postcode = part("postcode").replace(/^\d{4}$/, "0$&");
   const way = inTitleCase(joined(" ", namesItsType ? "" : type, street).toUpperCase());

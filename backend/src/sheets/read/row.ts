@@ -24,6 +24,9 @@ const SPREADSHEET_ERROR =
 // How a spreadsheet saves a number that is too long for its column. The digits are gone.
 const SHORTENED_NUMBER = /^-?\d(?:[.,]\d+)?E\+\d+$/i;
 
+/** Longer than any list of photos. It bounds the work of reading a cell. */
+const CELL_LENGTH = 8_000;
+
 const FREE_TEXT = new Set(["name", "address", "label", "label_es", "stay_labels"]);
 const NUMBERS = new Set(["amount", "lat", "lon", "phone", "order"]);
 
@@ -61,8 +64,9 @@ export class Row<Kind extends SheetKind> implements Origin {
     return value === null ? this.refuse(field, new Flaw("required")) : value;
   }
 
-  /** What saving the file has done to a cell. */
+  /** What is wrong with a cell whatever it means, mostly from how the file was saved. */
   #damageTo(field: Field<Kind>, value: string) {
+    if (value.length > CELL_LENGTH) return new Flaw("too_long", { limit: CELL_LENGTH });
     if (value[0] === "#" && SPREADSHEET_ERROR.test(value)) return new Flaw("formula_error");
     if (NUMBERS.has(field) && SHORTENED_NUMBER.test(value)) {
       return new Flaw("shortened_number", { value });

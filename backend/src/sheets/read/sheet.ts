@@ -54,7 +54,7 @@ function sheetOf(
   }
   for (const choices of match.tied ? [] : REQUIRED_COLUMNS[kind]) {
     if (choices.some((field) => positions.has(field))) continue;
-    problems.add(place, "missing_column", { name: choices[0]! });
+    problems.add(place, "missing_column", { name: choices.join(" / ") });
   }
   const read = new Set(positions.values());
   const ignored = headers.filter((header, position) => header && !read.has(position));
@@ -100,6 +100,9 @@ export async function openSheets(
 /** A fuller row above the header may belong to another table, so it is named. */
 const TITLE_CELLS = 2;
 
+/** A spreadsheet may save all of its rows, blank or not. More than that count as rows. */
+const FREE_BLANK_ROWS = 2 ** 20;
+
 const TOTAL = /^(sub|grand? )?(total(es|s)?|suma?|promedio|average)( general)?:?$/i;
 const NOTE =
   /^(#|\*|\(?\d+ (rows|filas|registros)|(fuente|source|notas?|notes?|generad|generated|export|page|página|end of|fin del?)[\p{L}]*[: ])/iu;
@@ -136,9 +139,13 @@ export async function eachRecord<Kind extends SheetKind>(
   const unread = [...headers.keys()].filter((at) => read.includes(at - 1) && !read.includes(at));
   const needed = sheet.kind === "prices" ? PRICE_FIELDS.map((one) => positions.get(one)!) : read;
   let records = 0;
+  let blankRows = 0;
 
   await grid.eachRow((cells, number) => {
-    if (!cells.some(isFilled)) return;
+    if (!cells.some(isFilled)) {
+      if (++blankRows > FREE_BLANK_ROWS) allowance.spendRows({ sheet: name, row: number }, 1);
+      return;
+    }
     if (number < headerRow && cells.filter(isFilled).length <= TITLE_CELLS) return;
     if (number === headerRow || read.every((at) => cells[at]?.trim() === headers[at])) return;
     const place = { sheet: name, row: number };
