@@ -5,13 +5,13 @@ import type {
   ImportProgress,
   ImportReport,
 } from "@lhf/domain/importReport";
-import type { FileWithPath } from "react-dropzone";
 import { api, API_ROOT, ApiError, unreachable } from "./client";
 
 export const exportUrl = (format: ExportFormat) => `${API_ROOT}/editor/export?format=${format}`;
 
 /** With its folders, where a whole folder was dropped. */
-export const pathOf = (file: FileWithPath) => (file.path ?? file.name).replace(/^\.?\//, "");
+export const pathOf = (file: File & { path?: string }) =>
+  (file.path ?? file.name).replace(/^\.?\//, "");
 
 export type SendProgress = ImportProgress | { phase: "sending"; done: number; total: number };
 
