@@ -1,6 +1,7 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { ZONES } from "./catalogue";
+import { HOUR_MS } from "./cityTime";
 import { isZone } from "./desires";
 import { haversineKm } from "./distance";
 import { isOpenAt } from "./hours";
@@ -137,3 +138,26 @@ test("there is always a way out, each yields exactly its count, and a wider limi
         expect(naive(day, { ...query, limitKm: change.limitKm - 1 })).toEqual([]);
     }
   }));
+
+test("an index still follows the rules after answering other searches", () =>
+  fc.assert(
+    fc.property(days, fc.array(queries, { minLength: 3, maxLength: 6 }), (day, series) => {
+      // Past 32 rooms a set takes several words, and these hours change within the series.
+      const rooms = [0, 1, 2].flatMap((copy) =>
+        day.rooms.map((one) => ({ ...one, id: one.id + copy })),
+      );
+      const nights = ALWAYS.map(({ day }) => ({
+        day,
+        open: "18:00",
+        close: "06:00",
+        is24h: false,
+      }));
+      const venues = day.venues.map((one, at) => (at % 2 ? one : { ...one, openHours: nights }));
+      const index = buildSearchIndex({ rooms, venues });
+      series.forEach((asked, at) => {
+        const query = { ...asked, now: asked.now + at * 7 * HOUR_MS };
+        expect(ids(search(index, query).listings)).toEqual(naive({ rooms, venues }, query));
+      });
+    }),
+    { ...RUNS, numRuns: 60 },
+  ));

@@ -75,7 +75,9 @@ export function search(index: SearchIndex, query: SearchQuery): SearchResult {
   const inAnyZone = withAllFeatures(index, desires);
   if (query.openNow) inAnyZone.intersection(index.openAt(query.now));
   if (maxPriceCents !== null) inAnyZone.intersection(index.pricedUpTo(maxPriceCents));
-  const found = inAnyZone.new_intersection(inChosenZones(index, desires));
+  const found = desires.some(isZone)
+    ? inAnyZone.new_intersection(inChosenZones(index, desires))
+    : inAnyZone;
 
   const beyondLimit = { count: 0, nearestKm: Infinity };
   if (origin && limitKm !== null) {

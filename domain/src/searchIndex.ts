@@ -29,15 +29,14 @@ export type SearchIndex = RoomIndex & {
 const ascending = <Value extends number | string>(a: Value, b: Value) =>
   a < b ? -1 : a > b ? 1 : 0;
 
-/** Does the work again only when the input's key differs from the last one. */
+/** Does the work again only when the input differs from the last one. */
 function keepingLatest<Output, Input = void>(
   work: (input: Input) => Output,
-  keyOf = (input: Input): unknown => input,
+  isSame: (one: Input, other: Input) => boolean = Object.is,
 ) {
-  let latest: { key: unknown; output: Output } | undefined;
+  let latest: { input: Input; output: Output } | undefined;
   return (input: Input) => {
-    const key = keyOf(input);
-    if (!latest || latest.key !== key) latest = { key, output: work(input) };
+    if (!latest || !isSame(latest.input, input)) latest = { input, output: work(input) };
     return latest.output;
   };
 }
@@ -80,9 +79,9 @@ export function buildSearchIndex(day: Pick<DayCatalogue, "venues" | "rooms">): S
     }
     const circles = new Map<number, RoomSet>();
     function within(limitKm: number) {
-      if (!circles.has(limitKm))
-        circles.set(limitKm, setOf(byDistance.filter((_, at) => km[at]! <= limitKm)));
-      return circles.get(limitKm)!;
+      const near = circles.get(limitKm) ?? setOf(byDistance.filter((_, at) => km[at]! <= limitKm));
+      circles.set(limitKm, near);
+      return near;
     }
     return { byDistance, km, within };
   }
@@ -97,8 +96,8 @@ export function buildSearchIndex(day: Pick<DayCatalogue, "venues" | "rooms">): S
     ...index,
     byPrice: keepingLatest(() => all.array().sort(cheaperFirst)),
     byRating: keepingLatest(byRating),
-    around: keepingLatest(around, ({ lat, lon }) => `${lat} ${lon}`),
-    openAt: keepingLatest(openAt, minuteOfWeek),
+    around: keepingLatest(around, (a, b) => a.lat === b.lat && a.lon === b.lon),
+    openAt: keepingLatest(openAt, (a, b) => minuteOfWeek(a) === minuteOfWeek(b)),
     pricedUpTo: keepingLatest(pricedUpTo),
   };
 }
