@@ -53,7 +53,9 @@ export function useImport() {
     /** A file given again takes the place of its namesake, as after mending it. */
     add: (added: File[]) => {
       const paths = new Set(added.map(pathOf));
-      const chosen = [...files.filter((file) => !paths.has(pathOf(file))), ...added];
+      const isReplaced = (file: File) =>
+        paths.has(pathOf(file)) || (!isPhoto(file) && paths.has(file.name));
+      const chosen = [...files.filter((file) => !isReplaced(file)), ...added];
       // Only the first few are listed, and the sheets matter most.
       check(chosen.sort((a, b) => Number(isPhoto(a)) - Number(isPhoto(b))));
     },
