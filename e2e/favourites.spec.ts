@@ -90,6 +90,8 @@ test("a swipe removes a favourite, and Undo brings it back", async ({ page, stan
   await openResults(page);
   await heart(page).click();
   await page.goto("/favourites");
+  // The row is drawn again once the gestures' code is in.
+  await page.waitForLoadState("networkidle");
   const { x, y } = await page.getByText("Suite Luna").boundingBox();
   await page.mouse.move(x + 140, y + 10);
   await page.mouse.down();

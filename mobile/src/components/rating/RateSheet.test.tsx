@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { selectionAsync } from "expo-haptics";
 import { act, screen } from "expo-router/testing-library";
 import { signOut } from "@/lib/member/leave";
+import { memberStorage } from "@/storage/memberStorage";
 import { memberSync } from "@/store/memberStore";
 import { fakeApi } from "../../../test/fakeApi";
 import {
@@ -18,6 +19,8 @@ import { openApp, pass, restartApp, tap } from "../../../test/openApp";
 import { askForCode, button, enterCode, type } from "../../../test/signIn";
 
 jest.mock("expo-haptics", () => ({ selectionAsync: jest.fn(async () => {}) }));
+
+afterEach(() => memberStorage.multiSet.mockRestore?.());
 
 const SHEET = "/rate/espejo";
 const COMMENT = "Comment (optional)";
@@ -89,8 +92,11 @@ test("a draft is erased when another member signs in", async () => {
 test("a rating that a full device cannot store says so in the sheet, and stays typed", async () => {
   await startDraft();
   await pass();
-  const full = new Error("No space");
-  AsyncStorage.multiSet.mockRejectedValueOnce(full).mockRejectedValueOnce(full);
+  jest
+    .spyOn(memberStorage, "multiSet")
+    .mockImplementation(([[key]]) =>
+      key.startsWith("member/change/") ? Promise.reject(new Error("No space")) : Promise.resolve(),
+    );
   await tap(button("Submit"));
   await pass(5_000);
   expect(screen.getByText("Not saved: this device is out of space.")).toBeOnTheScreen();

@@ -57,3 +57,10 @@ test("Home asks about the latest visit without naming it, and stays dismissed un
   await restartApp("/");
   expect(screen.getByText(PROMPT)).toBeOnTheScreen();
 });
+
+test("without a rating or a visit, My ratings says how to get one", async () => {
+  await beMember({ agenda: [visitTo("jade", { state: "cancelled" })] });
+  await openApp("/ratings");
+  expect(screen.getByText("No ratings yet")).toBeOnTheScreen();
+  expect(button("Go to Home")).toBeOnTheScreen();
+});
