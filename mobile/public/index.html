@@ -24,6 +24,10 @@
       #root {
         display: flex;
       }
+      /* The splash: a first visit on a weak link waits some seconds for the code. */
+      #root:empty {
+        background: url("/favicon.svg") center / 72px no-repeat;
+      }
       html :focus-visible {
         outline: 2px solid var(--ink);
         outline-offset: -2px;

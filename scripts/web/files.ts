@@ -15,5 +15,5 @@ export async function writeNamedByContent(site: string, name: string, bytes: Uin
 
 export async function editPage(site: string, text: string, replacement: string) {
   const page = join(site, "index.html");
-  await writeFile(page, (await readFile(page, "utf8")).replace(text, replacement));
+  await writeFile(page, (await readFile(page, "utf8")).replaceAll(text, replacement));
 }
