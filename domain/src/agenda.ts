@@ -3,7 +3,7 @@ import type { AgendaEntry, AgendaState } from "./member";
 import { textProblem } from "./text";
 
 export const MAX_NOTE_LENGTH = 200;
-export const VISITED_AFTER_MS = 6 * HOUR_MS;
+const VISITED_AFTER_MS = 6 * HOUR_MS;
 const PAST_GRACE_MS = MINUTE_MS;
 
 export type Visit = Pick<AgendaEntry, "plannedAt" | "state">;

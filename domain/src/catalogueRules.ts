@@ -15,7 +15,7 @@ export const STAY_HOURS = { min: 1, max: 72 } as const;
 export const PRICE_CENTS = { min: 1_00, max: 100_000_00 } as const;
 
 /** Ids go into links and comma-separated lists unescaped. */
-export const ID_PATTERN = new RegExp(`^[A-Za-z0-9][\\w.-]{0,${CATALOGUE_LIMITS.idLength - 1}}$`);
+const ID_PATTERN = new RegExp(`^[A-Za-z0-9][\\w.-]{0,${CATALOGUE_LIMITS.idLength - 1}}$`);
 
 export const isCatalogueId = (text: string) => ID_PATTERN.test(text);
 

@@ -3,7 +3,7 @@ import { CODE_DIGITS } from "./memberApi";
 
 export type TextProblem = "too_long" | "bad_character";
 
-export const MAX_EMAIL_LENGTH = 254;
+const MAX_EMAIL_LENGTH = 254;
 
 /** Counts code points, so that an emoji is one character. */
 export const textLength = (text: string) => Array.from(text).length;

@@ -33,11 +33,7 @@ export async function readDesires(db: Database): Promise<Desire[]> {
   return DESIRE_KINDS.flatMap((kind) => rows.filter((desire) => desire.kind === kind));
 }
 
-export const venueOfRow = ({
-  version,
-  phoneForVenue,
-  ...venue
-}: typeof venues.$inferSelect): Venue =>
+const venueOfRow = ({ version, phoneForVenue, ...venue }: typeof venues.$inferSelect): Venue =>
   phoneForVenue === null ? venue : { ...venue, phoneForVenue };
 
 export const readVenues = async (db: Database, only?: string[]) =>

@@ -5,7 +5,7 @@ import { rgbaToThumbHash } from "thumbhash";
 import { AppError } from "../errors";
 
 export const MAX_PHOTO_BYTES = 20 * 1024 * 1024;
-export const MAX_PHOTO_PIXELS = 50_000_000;
+const MAX_PHOTO_PIXELS = 50_000_000;
 
 const REFUSALS = {
   photo_too_large: [413, "The photo is larger than 20 MB."],
