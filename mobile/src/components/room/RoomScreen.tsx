@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from "expo-router";
-import { useDeferredValue } from "react";
+import { startTransition, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { listingFacts } from "@/components/catalogue/listingFacts";
@@ -8,6 +8,7 @@ import { FavouriteButton } from "@/components/favourites/FavouriteButton";
 import { RoomRating } from "@/components/rating/RoomRating";
 import { Button } from "@/components/ui/Button";
 import { useRoom } from "@/hooks/useRoom";
+import { afterPaint } from "@/lib/afterPaint";
 import { openRide, openRoute } from "@/lib/outsideApps";
 import { textOf } from "@/lib/resultsRoute";
 import { useNow } from "@/store/clockStore";
@@ -29,7 +30,8 @@ export function RoomScreen() {
   const now = useNow();
   const origin = useOrigin();
   // The first paint has the card's own thumbnail and what lies above the fold. The rest follows.
-  const isSettled = useDeferredValue(true, false);
+  const [isSettled, setIsSettled] = useState(false);
+  useEffect(() => afterPaint(() => startTransition(() => setIsSettled(true))), []);
   if (!listing) return <AbsentRoom absence={absence} />;
 
   const { room, venue } = listing;
@@ -67,9 +69,9 @@ export function RoomScreen() {
     >
       <RoomHeading listing={listing} facts={facts} />
       <StayPrices room={room} day={day} prices={prices} />
+      <RoomRating room={room} />
       {isSettled && (
         <>
-          <RoomRating room={room} />
           <VenueAddress venue={venue} />
           <WeekHours venue={venue} date={day.shown} />
         </>
