@@ -11,6 +11,7 @@ import { z } from "zod";
 import { AppError } from "../../errors";
 import type { Routes } from "../api";
 import { refusalFor } from "../errorHandler";
+import { TAGS } from "./schemas";
 import { receiveFiles, UPLOAD_OPTIONS } from "./sheetUpload";
 
 const flag = z.stringbool().default(false);
@@ -29,7 +30,7 @@ export const editorSheetRoutes: Routes = async (api, context) => {
     {
       compress: false,
       schema: {
-        tags: ["editor"],
+        tags: TAGS,
         summary:
           "Import sheets and photos; answers one JSON event a line, the last being the report",
         consumes: ["multipart/form-data"],
@@ -75,7 +76,7 @@ export const editorSheetRoutes: Routes = async (api, context) => {
     {
       compress: false,
       schema: {
-        tags: ["editor"],
+        tags: TAGS,
         summary: "The catalogue as a zip of sheets and photos",
         querystring: z.object({ format: z.enum(EXPORT_FORMATS).default("csv") }),
       },
