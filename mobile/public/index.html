@@ -35,7 +35,7 @@
       /* The router takes a covered screen out of the layout, which would lose a list's place. */
       [aria-hidden="true"][style*="display: none"]:has([data-testid^="results-"]) {
         display: flex !important;
-        visibility: hidden;
+        content-visibility: hidden;
       }
     </style>
   </head>

@@ -1,7 +1,6 @@
 import { MAX_DESIRES, toggleDesire } from "@lhf/domain/desires";
 import { closestOpenKm, isOutsideCity, search } from "@lhf/domain/search";
 import { t } from "i18next";
-import { useDeferredValue } from "react";
 import { showToast } from "@/lib/toast";
 import { useNow, useToday } from "@/store/clockStore";
 import { useSearchStore } from "@/store/searchStore";
@@ -25,8 +24,7 @@ export function useHomeSearch() {
     useSearchStore((state) => state.desires),
     choose,
   );
-  // The limit changes on other screens, whose taps must not wait for Home to be redrawn behind them.
-  const { origin, limitKm } = useDeferredValue(useReach());
+  const { origin, limitKm } = useReach();
   const filters = { order: "rating", openNow: false, maxPriceCents: null } as const;
   const result = index && search(index, { ...filters, desires, origin, limitKm, now });
   return {

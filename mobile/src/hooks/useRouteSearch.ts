@@ -1,6 +1,6 @@
 import { isCityDate } from "@lhf/domain/cityTime";
 import { useIsFocused, useLocalSearchParams, useNavigation } from "expo-router";
-import { useEffect, useMemo, useState } from "react";
+import { useDeferredValue, useEffect, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { afterPaint } from "@/lib/afterPaint";
 import {
@@ -28,14 +28,15 @@ export function useRouteSearch() {
   const [unwritten, setUnwritten] = useState<Partial<RouteSearch>>();
   const change = (changes: Partial<RouteSearch>) =>
     setUnwritten((earlier) => ({ ...earlier, ...changes }));
+  // Writing to the route redraws every navigator, so it waits until the rooms are on screen.
+  const isDrawn = useDeferredValue(unwritten) === unwritten;
   useEffect(() => {
-    if (!unwritten) return;
-    // Writing to the route redraws every navigator, so it waits until the change is on screen.
+    if (!unwritten || !isDrawn) return;
     return afterPaint(() => {
       navigation.setParams(writeSearch({ ...linked, ...unwritten }));
       setUnwritten((latest) => (latest === unwritten ? undefined : latest));
     });
-  }, [navigation, linked, unwritten]);
+  }, [navigation, linked, unwritten, isDrawn]);
 
   const search = { ...linked, ...unwritten };
   const usable = useUsableDesires(search.desires, (kept) => change({ desires: kept }));

@@ -7,7 +7,7 @@ import { SavedRoomRow } from "@/components/member/SavedRoomRow";
 import { Screen } from "@/components/shell/Screen";
 import { ScrollColumn } from "@/components/shell/ScrollColumn";
 import { Button } from "@/components/ui/Button";
-import { EmptyState } from "@/components/ui/EmptyState";
+import { EmptyNotice } from "@/components/ui/EmptyNotice";
 import { Icon } from "@/components/ui/Icon";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { describeRefusal } from "@/lib/member/describeRefusal";
@@ -65,10 +65,10 @@ export function PlanScreen() {
     const failure = isUnknownRoom ? { code: "room_not_found" } : error;
     const title = failure ? describeRefusal(t, failure) : t("agenda.gone");
     return (
-      <EmptyState icon="calendar-outline" title={title}>
+      <EmptyNotice icon="calendar-outline" title={title}>
         {error && !isUnknownRoom && <Button label={t("common.retry")} onPress={retry} />}
         <Button kind="secondary" label={t("common.back")} onPress={goBack} />
-      </EmptyState>
+      </EmptyNotice>
     );
   }
 

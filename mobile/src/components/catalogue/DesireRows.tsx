@@ -1,6 +1,7 @@
 import { DESIRE_KINDS } from "@lhf/domain/catalogue";
 import { isZone } from "@lhf/domain/desires";
-import { memo } from "react";
+import type { TFunction } from "i18next";
+import { memo, useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
@@ -9,6 +10,8 @@ import { useDesires } from "@/hooks/useDesires";
 import { desireLabel } from "@/i18n/format";
 
 type ChipProps = {
+  /** Handed down, as a hook in each of twenty chips slows a tap. */
+  t: TFunction;
   id: string;
   label: string;
   chosen: boolean;
@@ -19,6 +22,7 @@ type ChipProps = {
 };
 
 const DesireChip = memo(function DesireChip({
+  t,
   id,
   label,
   chosen,
@@ -26,7 +30,6 @@ const DesireChip = memo(function DesireChip({
   adds,
   onToggle,
 }: ChipProps) {
-  const { t } = useTranslation();
   const hasCount = count !== undefined;
   return (
     <Chip
@@ -50,10 +53,12 @@ type Props = {
 };
 
 /** Mood, zone and attraction chips, each with the rooms that it would leave. */
-export function DesireRows({ chosen, counts, onToggle }: Props) {
+export function DesireRows({ chosen, counts: latestCounts, onToggle }: Props) {
   const { t } = useTranslation();
   const desires = useDesires();
-  const hasZone = chosen.some(isZone);
+  // The tapped chip answers first; the other chips' counts follow.
+  const counts = useDeferredValue(latestCounts);
+  const hasZone = useDeferredValue(chosen.some(isZone));
   return DESIRE_KINDS.map((kind) => (
     <View key={kind} role="group" aria-label={t(`home.kinds.${kind}`)} className="gap-1">
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
@@ -71,6 +76,7 @@ export function DesireRows({ chosen, counts, onToggle }: Props) {
           .map((desire) => (
             <DesireChip
               key={desire.id}
+              t={t}
               id={desire.id}
               label={desireLabel(t, desire)}
               chosen={chosen.includes(desire.id)}

@@ -5,9 +5,10 @@ import { formatPesos, headlinePrice } from "@lhf/domain/price";
 import type { TFunction } from "i18next";
 import type { PriceStatus } from "@/hooks/useDay";
 import { formatOpenState } from "@/i18n/format";
-import { OPEN_TONES } from "./OpenBadge";
 
 export type Viewpoint = { origin: Point | null; now: number; prices: PriceStatus };
+
+const OPEN_TONES = { allDay: "open", closes: "open", opens: "warning", unlisted: "ink" } as const;
 
 const MISSING_PRICE = {
   known: "catalogue.noPrice",

@@ -7,7 +7,7 @@ import { useChosenDay } from "@/components/room/useChosenDay";
 import { Screen } from "@/components/shell/Screen";
 import { ScrollColumn } from "@/components/shell/ScrollColumn";
 import { Button } from "@/components/ui/Button";
-import { EmptyState } from "@/components/ui/EmptyState";
+import { EmptyNotice } from "@/components/ui/EmptyNotice";
 import { Strip } from "@/components/ui/Strip";
 import { useRooms } from "@/hooks/useRoom";
 import { goBack } from "@/lib/navigation";
@@ -34,13 +34,13 @@ export function CompareScreen() {
         <Strip tone="warning" icon="git-compare-outline" message={t("compare.full", COMPARED)} />
       )}
       {rooms.length === 0 ? (
-        <EmptyState
+        <EmptyNotice
           icon="git-compare-outline"
           title={t("compare.empty")}
           message={t("compare.emptyHint")}
         >
           <Button label={t("compare.find")} onPress={goBack} />
-        </EmptyState>
+        </EmptyNotice>
       ) : (
         <ScrollColumn>
           <View className="-my-2 items-start">

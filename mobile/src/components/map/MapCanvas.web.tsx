@@ -1,16 +1,11 @@
-import { queryOptions, useQuery } from "@tanstack/react-query";
+import { useQuery } from "@tanstack/react-query";
 import { basemapQuery } from "@/api/basemap";
+import { laterCodeQuery } from "@/api/laterCode";
 import { Skeleton } from "@/components/ui/Skeleton";
 import "./leaflet/map.css";
 import type { MapCanvasProps, MapProblem } from "./MapCanvas.types";
 
-const leafletQuery = queryOptions({
-  queryKey: ["leaflet"],
-  queryFn: () => import("./leaflet/LeafletMap"),
-  staleTime: "static",
-  gcTime: Infinity,
-  structuralSharing: false,
-});
+const leafletQuery = laterCodeQuery("leaflet", () => import("./leaflet/LeafletMap"));
 
 export function useMapProblem(): { problem?: MapProblem; retry?: () => void } {
   const { isError, refetch } = useQuery(leafletQuery);

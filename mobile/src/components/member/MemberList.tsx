@@ -7,7 +7,7 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ScrollColumn } from "@/components/shell/ScrollColumn";
 import { Button } from "@/components/ui/Button";
-import { EmptyState } from "@/components/ui/EmptyState";
+import { EmptyNotice } from "@/components/ui/EmptyNotice";
 import type { IconName } from "@/components/ui/Icon";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { useMemberScreen } from "@/hooks/useMemberScreen";
@@ -54,23 +54,23 @@ export function MemberList<Item>({ empty, ...list }: Props<Item>) {
   }
   if (loaded) {
     return (
-      <EmptyState {...empty}>
+      <EmptyNotice {...empty}>
         <Button label={t("common.goHome")} onPress={() => router.navigate("/")} />
         {!isMember && (
           <Button kind="secondary" label={t("account.signIn")} onPress={() => openSignIn()} />
         )}
-      </EmptyState>
+      </EmptyNotice>
     );
   }
   if (stalled) {
     return (
-      <EmptyState
+      <EmptyNotice
         icon="cloud-offline-outline"
         title={t("member.notLoaded")}
         message={t("catalogue.unreachableHint")}
       >
         <Button label={t("common.retry")} busy={refreshing} onPress={refresh} />
-      </EmptyState>
+      </EmptyNotice>
     );
   }
   return (

@@ -2,7 +2,7 @@ import { DISTANCE_LIMIT_KM } from "@lhf/domain/distance";
 import { isOutsideCity } from "@lhf/domain/search";
 import { waysOut, type Loosening } from "@lhf/domain/waysOut";
 import { useTranslation } from "react-i18next";
-import { EmptyState } from "@/components/ui/EmptyState";
+import { EmptyNotice } from "@/components/ui/EmptyNotice";
 import type { Found } from "@/hooks/useResults";
 import { WayOutRow } from "./WayOutRow";
 
@@ -14,13 +14,13 @@ export function NoMatches({ found: { index, query }, onTake }: Props) {
   const rows = ways.map((way, at) => <WayOutRow key={at} way={way} onTake={onTake} />);
   if (query.origin && query.limitKm && isOutsideCity(index, query.origin)) {
     return (
-      <EmptyState
+      <EmptyNotice
         icon="earth-outline"
         title={t("position.outside")}
         message={t("position.outsideHint", { km: DISTANCE_LIMIT_KM.max })}
       >
         {rows}
-      </EmptyState>
+      </EmptyNotice>
     );
   }
   const advice = !ways[0]
@@ -29,7 +29,7 @@ export function NoMatches({ found: { index, query }, onTake }: Props) {
       ? "severalChanges"
       : "oneChange";
   return (
-    <EmptyState
+    <EmptyNotice
       icon="bed-outline"
       title={
         query.limitKm ? t("results.nothingWithin", { km: query.limitKm }) : t("results.nothing")
@@ -37,6 +37,6 @@ export function NoMatches({ found: { index, query }, onTake }: Props) {
       message={t(`results.${advice}`)}
     >
       {rows}
-    </EmptyState>
+    </EmptyNotice>
   );
 }

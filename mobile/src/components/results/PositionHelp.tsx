@@ -3,7 +3,7 @@ import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 import { Button } from "@/components/ui/Button";
-import { EmptyState } from "@/components/ui/EmptyState";
+import { EmptyNotice } from "@/components/ui/EmptyNotice";
 import { locate, watchSettings } from "@/lib/location/locator";
 import type { PositionProblem } from "@/store/positionStore";
 
@@ -23,7 +23,7 @@ export function PositionHelp({ problem, onBrowse }: Props) {
   const isWeb = Platform.OS === "web";
   const offersSettings = !isWeb && problem !== "timedOut";
   return (
-    <EmptyState
+    <EmptyNotice
       icon="navigate-outline"
       title={t(`position.${problem}.title`)}
       message={t(`position.${problem}.${isWeb ? "webHint" : "hint"}`)}
@@ -37,6 +37,6 @@ export function PositionHelp({ problem, onBrowse }: Props) {
         onPress={() => void locate({ ask: true })}
       />
       <Button kind="quiet" label={t("position.browse")} onPress={onBrowse} />
-    </EmptyState>
+    </EmptyNotice>
   );
 }

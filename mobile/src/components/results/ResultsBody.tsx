@@ -1,13 +1,13 @@
+import type { Layout } from "@lhf/domain/member";
 import { useTranslation } from "react-i18next";
 import { Platform, View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { Chip } from "@/components/ui/Chip";
-import { EmptyState } from "@/components/ui/EmptyState";
+import { EmptyNotice } from "@/components/ui/EmptyNotice";
 import { setLimit } from "@/hooks/useReach";
 import type { Results } from "@/hooks/useResults";
 import type { RouteSearch } from "@/lib/resultsRoute";
 import { usePositionProblem } from "@/store/positionStore";
-import { usePreferencesStore } from "@/store/preferencesStore";
 import { FoundRooms } from "./FoundRooms";
 import { NoMatches } from "./NoMatches";
 import { PositionHelp } from "./PositionHelp";
@@ -16,15 +16,15 @@ import type { Refresh } from "./useRefresh";
 
 type Props = {
   results: Results;
+  layout: Layout;
   date: RouteSearch["date"];
   refresh: Refresh;
   onChange: (changes: Partial<RouteSearch>) => void;
 };
 
 /** The rooms, or whatever stands between the user and them. */
-export function ResultsBody({ results, date, refresh, onChange }: Props) {
+export function ResultsBody({ results, layout, date, refresh, onChange }: Props) {
   const { t } = useTranslation();
-  const layout = usePreferencesStore((preferences) => preferences.layout);
   const problem = usePositionProblem();
   const { shown, day, needsPosition, searchKey, isOutdated, hold, release } = results;
 
@@ -38,7 +38,7 @@ export function ResultsBody({ results, date, refresh, onChange }: Props) {
   if (!shown || (shown.listings.length === 0 && !day.isComplete)) {
     if (!day.hasFailed) return <ResultsSkeleton layout={layout} />;
     return (
-      <EmptyState
+      <EmptyNotice
         icon="cloud-offline-outline"
         title={t("catalogue.unreachable")}
         message={t("catalogue.unreachableHint")}
@@ -49,7 +49,7 @@ export function ResultsBody({ results, date, refresh, onChange }: Props) {
           busy={refresh.isRunning}
           onPress={refresh.run}
         />
-      </EmptyState>
+      </EmptyNotice>
     );
   }
   if (shown.listings.length === 0) {

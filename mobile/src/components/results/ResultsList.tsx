@@ -1,10 +1,11 @@
 import type { Listing } from "@lhf/domain/matching";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { useDeferredValue, useEffect, useRef, useState, type ReactElement } from "react";
+import { startTransition, useEffect, useRef, useState, type ReactElement } from "react";
 import { RefreshControl } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ListCell } from "@/components/ui/ListCell";
 import { useColours } from "@/hooks/useColours";
+import { afterPaint } from "@/lib/afterPaint";
 import type { CardProps } from "./cardProps";
 import { CardCell } from "./CardCell";
 import { CARD_GAP, useColumns } from "./useColumns";
@@ -40,13 +41,13 @@ export function ResultsList({
   const colours = useColours();
   const { columns, sidePadding, isCramped, cardsInView } = useColumns(layout);
 
-  // A tap waits only for the cards in view. The rest follow once it is painted, or on a scroll.
-  const drawnKey = useDeferredValue(searchKey, "");
-  const [scrolledKey, setScrolledKey] = useState<string>();
-  const isCatchingUp = drawnKey !== searchKey && scrolledKey !== searchKey;
+  // A new search draws the cards in view first. The rest follow its paint, or a scroll.
+  const [drawnKey, setDrawnKey] = useState<string>();
+  const isCatchingUp = drawnKey !== searchKey;
 
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false, skipFirstItemOffset: true });
+    return afterPaint(() => startTransition(() => setDrawnKey(searchKey)));
   }, [searchKey]);
 
   return (
@@ -87,7 +88,7 @@ export function ResultsList({
         />
       }
       onScroll={({ nativeEvent }) => {
-        if (isCatchingUp && nativeEvent.contentOffset.y > 0) setScrolledKey(searchKey);
+        if (isCatchingUp && nativeEvent.contentOffset.y > 0) setDrawnKey(searchKey);
       }}
       onScrollBeginDrag={onDrag}
     />

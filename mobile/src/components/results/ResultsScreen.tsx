@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { useEffect, useEffectEvent } from "react";
+import { useDeferredValue, useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, Platform, View } from "react-native";
 import { DemoStrip } from "@/components/catalogue/DemoStrip";
@@ -52,6 +52,17 @@ export function ResultsScreen() {
     change(isStranded ? { ...changes, order: "rating" } : changes);
   };
   const counted = day.isComplete && !needsPosition ? shown : undefined;
+  // The header answers a tap at once. The rooms are slower to draw, and follow it.
+  const body = useDeferredValue(
+    <ResultsBody
+      results={results}
+      layout={layout}
+      date={search.date}
+      refresh={refresh}
+      onChange={onChange}
+    />,
+    <View className="flex-1" />,
+  );
 
   return (
     <Screen
@@ -98,7 +109,7 @@ export function ResultsScreen() {
       {!(shown ?? query).origin && !needsPosition && (
         <NoPositionStrip onFix={() => router.push("/results")} />
       )}
-      <ResultsBody results={results} date={search.date} refresh={refresh} onChange={onChange} />
+      {body}
       <CompareBar date={search.date} />
     </Screen>
   );

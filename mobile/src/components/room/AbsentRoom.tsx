@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { Screen } from "@/components/shell/Screen";
 import { ScrollColumn } from "@/components/shell/ScrollColumn";
 import { Button } from "@/components/ui/Button";
-import { EmptyState } from "@/components/ui/EmptyState";
+import { EmptyNotice } from "@/components/ui/EmptyNotice";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { retryRooms, type Absence } from "@/hooks/useRoom";
 
@@ -23,7 +23,7 @@ export function AbsentRoom({ absence }: { absence: Absence }) {
           </View>
         </ScrollColumn>
       ) : (
-        <EmptyState
+        <EmptyNotice
           icon={mayRetry ? "cloud-offline-outline" : "bed-outline"}
           title={t(`room.${absence}.title`)}
           message={t(`room.${absence}.hint`)}
@@ -34,7 +34,7 @@ export function AbsentRoom({ absence }: { absence: Absence }) {
             label={t("common.goHome")}
             onPress={() => router.dismissTo("/")}
           />
-        </EmptyState>
+        </EmptyNotice>
       )}
     </Screen>
   );

@@ -1,10 +1,10 @@
 import type { ComponentProps } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { EmptyState } from "@/components/ui/EmptyState";
+import { EmptyNotice } from "@/components/ui/EmptyNotice";
 
 /** A message that is the whole screen, with no header. */
-export function FullPage(props: ComponentProps<typeof EmptyState>) {
+export function FullPage(props: ComponentProps<typeof EmptyNotice>) {
   const insets = useSafeAreaInsets();
   return (
     <View
@@ -12,7 +12,7 @@ export function FullPage(props: ComponentProps<typeof EmptyState>) {
       className="flex-1 bg-page"
       style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
     >
-      <EmptyState {...props} />
+      <EmptyNotice {...props} />
     </View>
   );
 }

@@ -11,7 +11,7 @@ type Props = {
   children?: ReactNode;
 };
 
-export function EmptyState({ icon, title, message, children }: Props) {
+export function EmptyNotice({ icon, title, message, children }: Props) {
   return (
     <ScrollView contentContainerClassName="w-full max-w-md grow justify-center self-center px-4 pb-24 pt-8">
       <View className="items-center gap-2">
