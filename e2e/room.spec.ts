@@ -99,8 +99,7 @@ for (const timezoneId of ["Asia/Tokyo", "Europe/Madrid", "America/New_York"]) {
   });
 }
 
-test("a room opens from the results with no connection", async ({ page, context, watchdog }) => {
-  watchdog.allow(/favicon/);
+test("a room opens from the results with no connection", async ({ page, context }) => {
   await firstVisit(page, "/results");
   await page.getByRole("link", { name: /^Suite Luna/ }).waitFor();
   await page.waitForLoadState("networkidle");

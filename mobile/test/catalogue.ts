@@ -2,7 +2,7 @@ import { COYOACAN } from "./fixedLocation";
 
 /** Wednesday 6 January 2027, 14:00 in the city. */
 export const NOW = Date.parse("2027-01-06T20:00:00Z");
-export const TODAY = "2027-01-06";
+const TODAY = "2027-01-06";
 
 const everyDay = (open, close, is24h = false) =>
   [0, 1, 2, 3, 4, 5, 6].map((day) => ({ day, open, close, is24h }));

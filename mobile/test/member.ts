@@ -52,7 +52,7 @@ export const answer = (data, status = 200) => ({
 export const refusal = (status, code, fields = undefined) =>
   answer({ code, message: code, fields }, status);
 
-export const isMemberCall = ({ path }) => /^\/(me|auth)\b|\/rating$/.test(path);
+const isMemberCall = ({ path }) => /^\/(me|auth)\b|\/rating$/.test(path);
 
 const LISTS = [
   { name: "favourites", path: /^\/me\/favourites\/?(.*)$/, key: "roomId" },

@@ -5,7 +5,7 @@ import { describeError } from "../log";
 import type { AddCommand, Terminal, Work } from "./command";
 import { COMMANDS } from "./commands";
 
-export const FAILURE = 1;
+const FAILURE = 1;
 
 function explain(error: unknown) {
   if (error instanceof OperatorError || error instanceof AppError) return error.message;

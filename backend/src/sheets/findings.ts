@@ -15,7 +15,7 @@ function noteOf(place: SheetPlace, code: NoteCode, params: NoteParams): ImportNo
 }
 
 /** Counts every note and keeps the first ones. */
-export class Notes implements NoteList {
+class Notes implements NoteList {
   total = 0;
   first: ImportNote[] = [];
 

@@ -1,6 +1,6 @@
 import { replaceEqualDeep } from "@tanstack/react-query";
 
-export const isSame = (a: unknown, b: unknown) => replaceEqualDeep(a, b) === a;
+const isSame = (a: unknown, b: unknown) => replaceEqualDeep(a, b) === a;
 
 /** Lays what one editor typed over another's newer save. Fields that were not typed in follow theirs. */
 export function rebase<Values extends object>(base: Values, mine: Values, theirs: Values) {

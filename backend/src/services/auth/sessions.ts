@@ -6,7 +6,7 @@ import { extendSession, findSession, insertSession } from "../../repositories/se
 import { digest, newToken } from "../../security/secrets";
 
 /** A session ends after this long without use. */
-export const SESSION_IDLE_MS = 90 * DAY_MS;
+const SESSION_IDLE_MS = 90 * DAY_MS;
 
 export type Session = { account: AccountRow; tokenHash: string };
 export type NewSession = { account: AccountRow; token: string };

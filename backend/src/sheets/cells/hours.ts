@@ -3,7 +3,7 @@ import { isValidWindow } from "@lhf/domain/hours";
 import { Flaw } from "../findings";
 import { vocabulary, type CellReader } from "./text";
 
-export const ALL_DAY = "24h";
+const ALL_DAY = "24h";
 export const CLOSED = "closed";
 
 const namedHours = vocabulary([
