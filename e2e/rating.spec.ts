@@ -147,6 +147,7 @@ test("cards, order and detail follow a rating and its deletion, also from the sa
   await plan(page, { roomId: "luna-jacuzzi", state: "visited" });
   await page.goto(RESULTS);
   await expect(card).toHaveAccessibleName(/4\.5/);
+  await expect(page.getByTestId("room-card")).toHaveCount(6);
   const [before, placeBefore] = [await cardSentences(page), await place()];
 
   await card.click();
@@ -157,6 +158,7 @@ test("cards, order and detail follow a rating and its deletion, also from the sa
   await button(page, "Back").click();
   await expect(card).toHaveAccessibleName(/3\.3/);
   await expect.poll(place).toBeGreaterThan(placeBefore);
+  await expect(page.getByTestId("room-card")).toHaveCount(6);
   const rated = await cardSentences(page);
 
   await standIn.fault({ path: "/api/v1/rooms?", fail: "drop" });

@@ -114,7 +114,7 @@ test("an icon that the build did not foresee comes from the whole font", async (
   await button(page, "Yes").waitFor();
   const wholeFont = page.waitForResponse(/Ionicons.*\.ttf$/);
   await page
-    .locator("[style*=Icons-Used]")
+    .getByText(/^\p{Private_Use}$/u)
     .first()
     .evaluate((icon) => {
       icon.textContent = "\uf102"; // accessibility-sharp, which no screen uses
