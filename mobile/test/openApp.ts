@@ -27,8 +27,16 @@ beforeEach(async () => {
   await AsyncStorage.clear();
 });
 
-/** Lets `ms` of the app's time pass. */
-export const pass = (ms = 200) => act(() => jest.advanceTimersByTimeAsync(ms));
+const FRAME_MS = 20;
+const LAST_FRAMES = 4;
+
+/** Lets `ms` of the app's time pass. React draws only between two `act`s, so the end goes by frames. */
+export async function pass(ms = 200) {
+  const frames = Math.min(LAST_FRAMES, Math.floor(ms / FRAME_MS));
+  for (const step of [ms - frames * FRAME_MS, ...Array(frames).fill(FRAME_MS)]) {
+    await act(() => jest.advanceTimersByTimeAsync(step));
+  }
+}
 
 /** Launches the whole app at `url`, past the first-launch steps unless `firstLaunch`. */
 export async function openApp(url = "/", { firstLaunch = false } = {}) {

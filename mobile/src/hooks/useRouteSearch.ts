@@ -1,6 +1,6 @@
 import { isCityDate } from "@lhf/domain/cityTime";
 import { useIsFocused, useLocalSearchParams, useNavigation } from "expo-router";
-import { useDeferredValue, useEffect, useMemo, useState } from "react";
+import { useEffect, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { afterPaint } from "@/lib/afterPaint";
 import {
@@ -13,6 +13,9 @@ import {
 import { showToast } from "@/lib/toast";
 import { useToday } from "@/store/clockStore";
 import { useUsableDesires } from "./useDesires";
+
+/** One for the header, and one for the rooms. */
+const FRAMES_OF_A_TAP = 2;
 
 /** The search in the route, and the way to change it in place. What a link got wrong is dropped aloud. */
 export function useRouteSearch() {
@@ -29,14 +32,13 @@ export function useRouteSearch() {
   const change = (changes: Partial<RouteSearch>) =>
     setUnwritten((earlier) => ({ ...earlier, ...changes }));
   // Writing to the route redraws every navigator, so it waits until the rooms are on screen.
-  const isDrawn = useDeferredValue(unwritten) === unwritten;
   useEffect(() => {
-    if (!unwritten || !isDrawn) return;
+    if (!unwritten) return;
     return afterPaint(() => {
       navigation.setParams(writeSearch({ ...linked, ...unwritten }));
       setUnwritten((latest) => (latest === unwritten ? undefined : latest));
-    });
-  }, [navigation, linked, unwritten, isDrawn]);
+    }, FRAMES_OF_A_TAP);
+  }, [navigation, linked, unwritten]);
 
   const search = { ...linked, ...unwritten };
   const usable = useUsableDesires(search.desires, (kept) => change({ desires: kept }));

@@ -1,10 +1,11 @@
 import { router } from "expo-router";
-import { useDeferredValue, useEffect, useEffectEvent } from "react";
+import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, Platform, View } from "react-native";
 import { DemoStrip } from "@/components/catalogue/DemoStrip";
 import { CompareBar } from "@/components/compare/CompareBar";
 import { Screen } from "@/components/shell/Screen";
+import { AfterPaint } from "@/components/ui/AfterPaint";
 import { IconButton } from "@/components/ui/IconButton";
 import { Strip } from "@/components/ui/Strip";
 import { useResults } from "@/hooks/useResults";
@@ -52,17 +53,6 @@ export function ResultsScreen() {
     change(isStranded ? { ...changes, order: "rating" } : changes);
   };
   const counted = day.isComplete && !needsPosition ? shown : undefined;
-  // The header answers a tap at once. The rooms are slower to draw, and follow it.
-  const body = useDeferredValue(
-    <ResultsBody
-      results={results}
-      layout={layout}
-      date={search.date}
-      refresh={refresh}
-      onChange={onChange}
-    />,
-    <View className="flex-1" />,
-  );
 
   return (
     <Screen
@@ -109,7 +99,16 @@ export function ResultsScreen() {
       {!(shown ?? query).origin && !needsPosition && (
         <NoPositionStrip onFix={() => router.push("/results")} />
       )}
-      {body}
+      {/* The header answers a tap at once. The rooms are slower to draw, and follow it. */}
+      <AfterPaint atFirst={<View className="flex-1" />}>
+        <ResultsBody
+          results={results}
+          layout={layout}
+          date={search.date}
+          refresh={refresh}
+          onChange={onChange}
+        />
+      </AfterPaint>
       <CompareBar date={search.date} />
     </Screen>
   );
