@@ -147,3 +147,43 @@ test("every layout shows a skeleton, then Retry, then the rooms", async ({ page,
   await button(page, "Retry").click();
   await inEveryLayout(page.getByTestId(/^(room-card|map-pin)$/).first());
 });
+
+test("a slow phone survives searches that shorten and lengthen a list being resized", async ({
+  page,
+  context,
+}) => {
+  await firstVisit(page, "/results?desires=pool,centre");
+  await button(page, "Distance limit: Within 10 km").click();
+  const devtools = await context.newCDPSession(page);
+  await devtools.send("Emulation.setCPUThrottlingRate", { rate: 4 });
+
+  // Each frame then brings a layout event for every cell, also while a search is being drawn.
+  await page.addStyleTag({
+    content: `@keyframes sway { to { margin-right: 40px } }
+      [data-testid=results-list] { animation: sway 1s linear infinite alternate }`,
+  });
+  const mounted = () => page.getByTestId("room-card").count();
+  for (let round = 0; round < 8; round++) {
+    await page.getByRole("radio", { name: "2 km", exact: true }).dispatchEvent("click");
+    await expect.poll(mounted).toBeLessThan(5);
+    await page.getByRole("radio", { name: "20 km" }).dispatchEvent("click");
+    await expect.poll(mounted).toBeGreaterThan(5);
+  }
+});
+
+test("a photo that failed without signal loads when the signal is back", async ({
+  page,
+  context,
+}) => {
+  await page.route(/\/photos\//, (route) => route.abort());
+  await firstVisit(page, "/results?desires=jacuzzi");
+  await page.getByTestId("photo-placeholder").first().waitFor();
+  await page.waitForLoadState("networkidle");
+  await context.setOffline(true);
+  await page.getByText("Offline – showing saved results").last().waitFor();
+
+  const body = '<svg xmlns="http://www.w3.org/2000/svg"/>';
+  await page.route(/\/photos\//, (route) => route.fulfill({ contentType: "image/svg+xml", body }));
+  await context.setOffline(false);
+  await expect(page.getByTestId("photo-placeholder")).toHaveCount(0);
+});

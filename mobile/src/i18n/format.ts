@@ -1,4 +1,4 @@
-import type { CityDate, Desire } from "@lhf/domain/catalogue";
+import type { CityDate, Desire, Venue } from "@lhf/domain/catalogue";
 import { addDays } from "@lhf/domain/cityTime";
 import type { OpenState } from "@lhf/domain/hours";
 import type { TFunction } from "i18next";
@@ -43,6 +43,19 @@ export function formatOpenState(t: TFunction, state: OpenState) {
   const at =
     weekday === undefined ? state.at : `${formatWeekday(t, weekday, "shortWeekday")} ${state.at}`;
   return t(`catalogue.${state.kind}`, { at });
+}
+
+/** `20:00–04:00`, or the words for a day that is all open or all closed. Day 0 is Sunday. */
+export function formatHours(t: TFunction, { openHours }: Venue, weekday: number) {
+  if (openHours.length === 0) return t("catalogue.unlisted");
+  const windows = openHours.filter(({ day }) => day === weekday);
+  if (windows.some(({ is24h }) => is24h)) return t("room.allDay");
+  return (
+    windows
+      .map(({ open, close }) => `${open}–${close}`)
+      .sort()
+      .join(", ") || t("room.closed")
+  );
 }
 
 export const desireLabel = (t: TFunction, desire: Desire) =>

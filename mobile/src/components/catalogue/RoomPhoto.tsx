@@ -1,10 +1,10 @@
 import { resizedPhotoUrl, type PhotoSize } from "@lhf/domain/photos";
-import { useState } from "react";
 import { View } from "react-native";
 import { Icon } from "@/components/ui/Icon";
 import { Photo } from "@/components/ui/Photo";
 import type { PhotoProps } from "@/components/ui/Photo.types";
 import { serverUrl } from "@/lib/serverUrl";
+import { useFailedPhotos } from "./useFailedPhotos";
 
 type Props = {
   url: string | undefined;
@@ -17,18 +17,18 @@ type Props = {
 };
 
 export function RoomPhoto({ url, thumbHash, size = "thumb", fit = "cover", className }: Props) {
-  const [failedUrl, setFailedUrl] = useState<string>();
+  const [failed, noteFailure] = useFailedPhotos();
   return (
     <View
       aria-hidden
       className={`items-center justify-center overflow-hidden bg-tint ${className}`}
     >
-      {url && url !== failedUrl ? (
+      {url && !failed.includes(url) ? (
         <Photo
           url={serverUrl(resizedPhotoUrl(url, size))}
           thumbHash={thumbHash}
           fit={fit}
-          onError={() => setFailedUrl(url)}
+          onError={() => noteFailure(url)}
         />
       ) : (
         <View testID="photo-placeholder">

@@ -1,14 +1,18 @@
+import type { CityDate } from "@lhf/domain/catalogue";
 import { formatDistance, haversineKm, type Point } from "@lhf/domain/distance";
-import { openState } from "@lhf/domain/hours";
 import type { Listing } from "@lhf/domain/matching";
 import { formatPesos, headlinePrice } from "@lhf/domain/price";
 import type { TFunction } from "i18next";
 import type { PriceStatus } from "@/hooks/useDay";
-import { formatOpenState } from "@/i18n/format";
+import { openBadge } from "./openBadge";
 
-export type Viewpoint = { origin: Point | null; now: number; prices: PriceStatus };
-
-const OPEN_TONES = { allDay: "open", closes: "open", opens: "warning", unlisted: "ink" } as const;
+export type Viewpoint = {
+  origin: Point | null;
+  now: number;
+  prices: PriceStatus;
+  /** The day chosen, if any. */
+  date?: CityDate;
+};
 
 const MISSING_PRICE = {
   known: "catalogue.noPrice",
@@ -20,7 +24,7 @@ const MISSING_PRICE = {
 export function listingFacts(
   t: TFunction,
   { room, venue }: Listing,
-  { origin, now, prices }: Viewpoint,
+  { origin, now, prices, date }: Viewpoint,
 ) {
   const headline = headlinePrice(room);
   const price = headline && {
@@ -31,8 +35,7 @@ export function listingFacts(
     room.ratingCount > 0
       ? { average: room.ratingAvg.toFixed(1), count: room.ratingCount }
       : undefined;
-  const state = openState(venue.openHours, now);
-  const open = { label: formatOpenState(t, state), tone: OPEN_TONES[state.kind] };
+  const open = openBadge(t, venue, now, date);
   const zone = t(`catalogue.zones.${venue.zone}`);
   const distance = origin ? formatDistance(haversineKm(origin, venue)) : undefined;
   const missingPrice = price ? "" : t(MISSING_PRICE[prices]);

@@ -3,7 +3,8 @@ import { weekdayOf } from "@lhf/domain/cityTime";
 import type { Listing } from "@lhf/domain/matching";
 import type { TFunction } from "i18next";
 import type { ListingFacts } from "@/components/catalogue/listingFacts";
-import { formatHours, pricedStays } from "@/components/room/roomTexts";
+import { pricedStays } from "@/components/room/pricedStays";
+import { formatHours } from "@/i18n/format";
 import type { Tone } from "@/components/ui/tones";
 
 export type Compared = Listing & { facts: ListingFacts };

@@ -23,6 +23,7 @@ export function NoMatches({ found: { index, query }, onTake }: Props) {
       </EmptyNotice>
     );
   }
+  const isTooFar = ways.some(({ kind }) => kind === "widen" || kind === "anyDistance");
   const advice = !ways[0]
     ? "emptyCatalogue"
     : ways[0].kind === "everything"
@@ -31,9 +32,7 @@ export function NoMatches({ found: { index, query }, onTake }: Props) {
   return (
     <EmptyNotice
       icon="bed-outline"
-      title={
-        query.limitKm ? t("results.nothingWithin", { km: query.limitKm }) : t("results.nothing")
-      }
+      title={isTooFar ? t("results.nothingWithin", { km: query.limitKm }) : t("results.nothing")}
       message={t(`results.${advice}`)}
     >
       {rows}

@@ -61,3 +61,19 @@ test("a new position does not reorder rooms that the user has touched", async ()
   expect(screen.queryByRole("button", { name: "Update results" })).toBeNull();
   expect(cards()).toContainEqual(expect.stringMatching(/^Suite Jade.*0\.6 km/));
 });
+
+test("a later day's cards give that day's hours, and today's say what is open now", async () => {
+  const hours = () => cards().map((sentence) => sentence.split(", ").at(-1));
+  await openApp("/results?desires=jacuzzi&date=2027-01-09");
+  expect(hours()).toEqual(["Sat: 18:00–04:00", "Sat: 24 hours", "Sat: 24 hours"]);
+  await restartApp("/results?desires=jacuzzi&date=2027-01-06");
+  expect(hours()).toEqual(["Opens 18:00", "Open 24 h", "Open 24 h"]);
+});
+
+test.each([
+  ["desires=pool", "Nothing matches within 10 km"],
+  ["desires=jacuzzi&maxPrice=400", "Nothing matches"],
+])("no match for %s blames the limit only if a wider one helps", async (search, title) => {
+  await openApp(`/results?${search}`);
+  expect(screen.getByRole("heading", { name: title })).toBeOnTheScreen();
+});

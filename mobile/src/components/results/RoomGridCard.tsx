@@ -11,7 +11,7 @@ import { Badge } from "@/components/ui/Badge";
 import { CardLink } from "./CardLink";
 import type { CardProps } from "./cardProps";
 
-export function RoomGridCard({ listing, date, ...viewpoint }: CardProps) {
+export function RoomGridCard({ listing, ...viewpoint }: CardProps) {
   const { t } = useTranslation();
   const { room, venue } = listing;
   const facts = listingFacts(t, listing, viewpoint);
@@ -19,7 +19,7 @@ export function RoomGridCard({ listing, date, ...viewpoint }: CardProps) {
     <View className="grow">
       <CardLink
         roomId={room.id}
-        date={date}
+        date={viewpoint.date}
         sentence={facts.sentence}
         corners="rounded-2xl"
         className="overflow-hidden"

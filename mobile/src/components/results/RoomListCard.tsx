@@ -26,7 +26,7 @@ const ABOVE = {
   heart: { look: "onPhoto", className: "absolute right-3 top-3" },
 } as const;
 
-export function RoomListCard({ listing, date, isCramped, ...viewpoint }: CardProps) {
+export function RoomListCard({ listing, isCramped, ...viewpoint }: CardProps) {
   const { t } = useTranslation();
   const { room, venue } = listing;
   const facts = listingFacts(t, listing, viewpoint);
@@ -35,7 +35,7 @@ export function RoomListCard({ listing, date, isCramped, ...viewpoint }: CardPro
     <View>
       <CardLink
         roomId={room.id}
-        date={date}
+        date={viewpoint.date}
         sentence={facts.sentence}
         corners="rounded-xl"
         className={`p-2.5 ${shape.face}`}

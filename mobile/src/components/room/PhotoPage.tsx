@@ -63,9 +63,11 @@ export function PhotoPage({ title, strips, photo, renderAction, footer, children
         <ScrollView
           scrollEventThrottle={50}
           contentContainerClassName="w-full max-w-column self-center"
-          onScroll={({ nativeEvent }) =>
-            setIsSolid(nativeEvent.contentOffset.y > photoHeight - BAR_HEIGHT)
-          }
+          onScroll={({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
+            // A browser's last report may come once the screen is covered, and has no size.
+            if (layoutMeasurement.height > 0)
+              setIsSolid(contentOffset.y > photoHeight - BAR_HEIGHT);
+          }}
         >
           <View style={{ height: photoHeight }}>{photo}</View>
           <View className="gap-4 p-4">{children}</View>

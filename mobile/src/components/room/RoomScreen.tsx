@@ -35,7 +35,7 @@ export function RoomScreen() {
   if (!listing) return <AbsentRoom absence={absence} />;
 
   const { room, venue } = listing;
-  const facts = listingFacts(t, listing, { origin, now, prices });
+  const facts = listingFacts(t, listing, { origin, now, prices, date: day.date });
   return (
     <PhotoPage
       title={room.name}

@@ -8,7 +8,7 @@ import type { PriceStatus } from "@/hooks/useDay";
 import { planVisit } from "@/lib/member/routes";
 import { DayButton } from "./DayButton";
 import { FactRow } from "./FactRow";
-import { pricedStays } from "./roomTexts";
+import { pricedStays } from "./pricedStays";
 import type { ChosenDay } from "./useChosenDay";
 
 type Props = { room: Room; day: ChosenDay; prices: PriceStatus };

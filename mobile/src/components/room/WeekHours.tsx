@@ -2,9 +2,8 @@ import type { CityDate, Venue } from "@lhf/domain/catalogue";
 import { weekdayOf } from "@lhf/domain/cityTime";
 import { useTranslation } from "react-i18next";
 import { SectionCard } from "@/components/ui/SectionCard";
-import { formatWeekday } from "@/i18n/format";
+import { formatHours, formatWeekday } from "@/i18n/format";
 import { FactRow } from "./FactRow";
-import { formatHours } from "./roomTexts";
 
 const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
 

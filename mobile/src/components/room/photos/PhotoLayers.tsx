@@ -1,5 +1,5 @@
 import { resizedPhotoUrl, type PhotoSize } from "@lhf/domain/photos";
-import { useState } from "react";
+import { useFailedPhotos } from "@/components/catalogue/useFailedPhotos";
 import { Photo } from "@/components/ui/Photo";
 import { serverUrl } from "@/lib/serverUrl";
 
@@ -12,9 +12,9 @@ type Props = {
 
 /** Lays each size over the last as it arrives, so a weak signal never blanks a photo. */
 export function PhotoLayers({ url, sizes, onRatio }: Props) {
-  const [failed, setFailed] = useState<PhotoSize[]>([]);
+  const [failed, noteFailure] = useFailedPhotos();
   return sizes
-    .filter((size) => !failed.includes(size))
+    .filter((size) => !failed.includes(resizedPhotoUrl(url, size)))
     .map((size) => (
       <Photo
         key={size}
@@ -23,7 +23,7 @@ export function PhotoLayers({ url, sizes, onRatio }: Props) {
         fit="cover"
         isZoomable={size === "full"}
         onRatio={onRatio}
-        onError={() => setFailed((earlier) => [...earlier, size])}
+        onError={() => noteFailure(resizedPhotoUrl(url, size))}
       />
     ));
 }
