@@ -1,6 +1,7 @@
 import { isZone } from "./desires";
 import { DISTANCE_LIMIT_KM, type Point } from "./distance";
 import { inChosenZones, withAllFeatures, type Listing, type RoomSet } from "./matching";
+import { inRankOrder } from "./ranking";
 import type { SearchIndex } from "./searchIndex";
 
 /** `nearestOpen` is distance with the open venues first. */
@@ -33,18 +34,6 @@ export type SearchResult = {
 export const effectiveOrder = ({ order, origin }: Pick<SearchQuery, "order" | "origin">): Order =>
   origin || order === "price" ? order : "rating";
 
-/** Writes every position and keeps only the wanted ones, which spares the processor a guess. */
-function pick({ listings }: SearchIndex, wanted: RoomSet, order: number[]) {
-  const { words } = wanted;
-  const positions = new Array<number>(wanted.size());
-  for (let next = 0, kept = 0; kept < positions.length; next++) {
-    const position = order[next]!;
-    positions[kept] = position;
-    kept += (words[position >>> 5]! >>> position) & 1;
-  }
-  return positions.map((position) => listings[position]!);
-}
-
 /** How far the nearest of some rooms is, once the index's `skipped` nearest are passed over. */
 function nearestKm(
   index: SearchIndex,
@@ -60,13 +49,13 @@ function nearestKm(
 
 function inOrder(index: SearchIndex, query: SearchQuery, found: RoomSet): Listing[] {
   const order = effectiveOrder(query);
-  if (order === "price") return pick(index, found, index.byPrice());
-  if (order === "rating" || !query.origin) return pick(index, found, index.byRating());
-  const { byDistance } = index.around(query.origin);
-  if (order === "distance") return pick(index, found, byDistance);
+  if (order === "price") return inRankOrder(index.byPrice(), found);
+  if (order === "rating" || !query.origin) return inRankOrder(index.byRating(), found);
+  const { ranking } = index.around(query.origin);
+  if (order === "distance") return inRankOrder(ranking, found);
   const open = index.openAt(query.now);
-  return pick(index, found.new_intersection(open), byDistance).concat(
-    pick(index, found.new_difference(open), byDistance),
+  return inRankOrder(ranking, found.new_intersection(open)).concat(
+    inRankOrder(ranking, found.new_difference(open)),
   );
 }
 

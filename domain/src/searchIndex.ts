@@ -4,12 +4,14 @@ import { haversineKm, type Point } from "./distance";
 import { isOpenAt } from "./hours";
 import { indexRooms, type Listing, type RoomIndex, setOf, type RoomSet } from "./matching";
 import { headlinePrice } from "./price";
+import { rankingOf, type Ranking } from "./ranking";
 
 export type Surroundings = {
   /** The listings from nearest to farthest: a venue's together, cheapest first. */
   byDistance: number[];
   /** The distance of each of those. */
   km: number[];
+  ranking: Ranking;
   within(limitKm: number): RoomSet;
 };
 
@@ -18,8 +20,8 @@ export type Surroundings = {
  * for and then kept, so that no search sorts rooms and a start pays only for what it shows.
  */
 export type SearchIndex = RoomIndex & {
-  byPrice(): number[];
-  byRating(): number[];
+  byPrice(): Ranking;
+  byRating(): Ranking;
   around(origin: Point): Surroundings;
   openAt(now: number): RoomSet;
   pricedUpTo(cents: number): RoomSet;
@@ -83,7 +85,7 @@ export function buildSearchIndex(day: Pick<DayCatalogue, "venues" | "rooms">): S
       circles.set(limitKm, near);
       return near;
     }
-    return { byDistance, km, within };
+    return { byDistance, km, ranking: rankingOf(listings, byDistance), within };
   }
 
   const openAt = (now: number) =>
@@ -94,8 +96,8 @@ export function buildSearchIndex(day: Pick<DayCatalogue, "venues" | "rooms">): S
 
   return {
     ...index,
-    byPrice: keepingLatest(() => all.array().sort(cheaperFirst)),
-    byRating: keepingLatest(byRating),
+    byPrice: keepingLatest(() => rankingOf(listings, all.array().sort(cheaperFirst))),
+    byRating: keepingLatest(() => rankingOf(listings, byRating())),
     around: keepingLatest(around, (a, b) => a.lat === b.lat && a.lon === b.lon),
     openAt: keepingLatest(openAt, (a, b) => minuteOfWeek(a) === minuteOfWeek(b)),
     pricedUpTo: keepingLatest(pricedUpTo),
