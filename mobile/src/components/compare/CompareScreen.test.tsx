@@ -20,6 +20,11 @@ test("rooms stand side by side, and one that is gone keeps its column", async ()
   expect(screen.getByText("You can compare up to 3 rooms")).toBeOnTheScreen();
 });
 
+test("a later day's hours do not say whether the venue is open now", async () => {
+  await openApp("/compare?rooms=espejo,ambar&date=2027-01-07");
+  expect(line("Opening hours")).toEqual(["24 hours", "18:00–04:00"]);
+});
+
 test("there is no distance without a position, and no price where the day has none", async () => {
   fixedPlace.permission = "denied";
   await openApp("/compare?rooms=espejo,sencilla");

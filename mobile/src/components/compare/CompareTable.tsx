@@ -8,7 +8,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import type { RoomOnScreen } from "@/hooks/useRoom";
 import { useTextScale } from "@/hooks/useTextScale";
 import { openRoute } from "@/lib/outsideApps";
-import { useNow } from "@/store/clockStore";
+import { useNow, useToday } from "@/store/clockStore";
 import { useOrigin } from "@/store/positionStore";
 import { ComparedRoom } from "./ComparedRoom";
 import { compareRows, type Cell } from "./compareRows";
@@ -28,6 +28,8 @@ export function CompareTable({ rooms, day, onRemove }: Props) {
     id,
     compared: listing && { ...listing, facts: listingFacts(t, listing, { origin, now, prices }) },
   }));
+  const isToday = day.shown === useToday();
+  const rows = compareRows(t, { date: day.shown, isToday, hasPosition: origin !== null });
   return (
     <ScrollView horizontal contentContainerStyle={{ width: "100%", minWidth }}>
       <View
@@ -45,7 +47,7 @@ export function CompareTable({ rooms, day, onRemove }: Props) {
             />
           ))}
         </View>
-        {compareRows(t, day.shown, origin !== null).map(({ title, isPrice, cellOf }) => (
+        {rows.map(({ title, isPrice, cellOf }) => (
           <View key={title} role="row" className="border-t border-line px-2 py-2.5">
             <AppText aria-hidden size="hint" tone="muted" strong className="mb-1 uppercase">
               {title}

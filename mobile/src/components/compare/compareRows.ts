@@ -22,8 +22,19 @@ function stayCell({ room }: Compared): Cell {
   return { value: shortest && `${shortest.hours} h`, note: offers.join("\n") };
 }
 
+type Setting = { date: CityDate; isToday: boolean; hasPosition: boolean };
+
+/** "Open now" beside a later day's hours would read as a promise about that day. */
+function hoursCell(t: TFunction, { venue, facts: { open } }: Compared, setting: Setting): Cell {
+  if (venue.openHours.length === 0) return { note: open.label };
+  const value = formatHours(t, venue, weekdayOf(setting.date));
+  if (!setting.isToday) return { value };
+  const note = t(open.tone === "open" ? "compare.openNow" : "compare.closedNow");
+  return { value, note, noteTone: open.tone };
+}
+
 /** The lines of the table. Without a position there is none for distance. */
-export function compareRows(t: TFunction, date: CityDate, hasPosition: boolean): Row[] {
+export function compareRows(t: TFunction, setting: Setting): Row[] {
   const distance: Row = {
     title: t("compare.distance"),
     cellOf: ({ facts }) => ({ value: facts.distance, note: facts.zone }),
@@ -35,18 +46,8 @@ export function compareRows(t: TFunction, date: CityDate, hasPosition: boolean):
       cellOf: ({ facts }) => ({ value: facts.price?.amount, note: facts.missingPrice }),
     },
     { title: t("compare.stay"), cellOf: stayCell },
-    {
-      title: t("room.hours"),
-      cellOf: ({ venue, facts: { open } }) =>
-        venue.openHours.length === 0
-          ? { note: open.label }
-          : {
-              value: formatHours(t, venue, weekdayOf(date)),
-              note: t(open.tone === "open" ? "compare.openNow" : "compare.closedNow"),
-              noteTone: open.tone,
-            },
-    },
-    ...(hasPosition ? [distance] : []),
+    { title: t("room.hours"), cellOf: (compared) => hoursCell(t, compared, setting) },
+    ...(setting.hasPosition ? [distance] : []),
     {
       title: t("compare.rating"),
       cellOf: ({ facts: { rating, unrated } }) =>
