@@ -2,9 +2,8 @@ import type { CityDate } from "@lhf/domain/catalogue";
 import { addDays, isCityDate } from "@lhf/domain/cityTime";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { Button } from "@/components/ui/Button";
-import { Chip } from "@/components/ui/Chip";
+import { ChipChoice } from "@/components/ui/ChipChoice";
 import { PickerField } from "@/components/ui/PickerField";
 import { Sheet } from "@/components/ui/Sheet";
 import { formatDay } from "@/i18n/format";
@@ -45,21 +44,13 @@ export function DaySheet({ date, onPick, onClose }: Props) {
         </>
       }
     >
-      <View
-        role="radiogroup"
-        aria-label={t("catalogue.day")}
-        className="flex-row flex-wrap gap-x-2"
-      >
-        {Array.from({ length: QUICK_DAYS }, (_, ahead) => addDays(today, ahead)).map((day) => (
-          <Chip
-            key={day}
-            role="radio"
-            label={formatDay(t, day, today)}
-            chosen={day === typed}
-            onPress={() => pick(day)}
-          />
-        ))}
-      </View>
+      <ChipChoice
+        label={t("catalogue.day")}
+        values={Array.from({ length: QUICK_DAYS }, (_, ahead) => addDays(today, ahead))}
+        chosen={typed}
+        lookOf={(day) => ({ label: formatDay(t, day, today) })}
+        onPick={pick}
+      />
       <PickerField
         mode="date"
         label={t("catalogue.otherDay")}

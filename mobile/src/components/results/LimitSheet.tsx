@@ -1,8 +1,7 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { DistanceSlider } from "@/components/catalogue/DistanceSlider";
 import { Button } from "@/components/ui/Button";
-import { Chip } from "@/components/ui/Chip";
+import { ChipChoice } from "@/components/ui/ChipChoice";
 import { Sheet } from "@/components/ui/Sheet";
 import { setLimit } from "@/hooks/useReach";
 
@@ -21,21 +20,14 @@ export function LimitSheet({ limitKm, roomCount, onClose }: Props) {
       footer={<Button className="flex-1" label={t("common.done")} onPress={onClose} />}
     >
       <DistanceSlider />
-      <View
-        role="radiogroup"
-        aria-label={t("results.limit")}
-        className="flex-row flex-wrap justify-center gap-x-2"
-      >
-        {QUICK_LIMITS_KM.map((km) => (
-          <Chip
-            key={km}
-            role="radio"
-            label={km ? `${km} km` : t("results.anyDistance")}
-            chosen={km === limitKm}
-            onPress={() => setLimit(km)}
-          />
-        ))}
-      </View>
+      <ChipChoice
+        centred
+        label={t("results.limit")}
+        values={QUICK_LIMITS_KM}
+        chosen={limitKm}
+        lookOf={(km) => ({ label: km ? `${km} km` : t("results.anyDistance") })}
+        onPick={setLimit}
+      />
     </Sheet>
   );
 }

@@ -2,8 +2,7 @@ import { formatPesos } from "@lhf/domain/price";
 import { search, type SearchQuery } from "@lhf/domain/search";
 import type { SearchIndex } from "@lhf/domain/searchIndex";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { Chip } from "@/components/ui/Chip";
+import { ChipChoice } from "@/components/ui/ChipChoice";
 import { Sheet } from "@/components/ui/Sheet";
 
 const TOP_PRICES_CENTS = [
@@ -20,32 +19,23 @@ type Props = {
 
 export function TopPriceSheet({ query, index, onPick, onClose }: Props) {
   const { t } = useTranslation();
+  const lookOf = (cents: number | null) => {
+    const label = cents === null ? t("results.anyPrice") : formatPesos(cents);
+    if (!index) return { label };
+    const count = search(index, { ...query, maxPriceCents: cents }).listings.length;
+    const spokenLabel = `${label}, ${t("catalogue.rooms", { count })}`;
+    return { label, spokenLabel, note: String(count), dimmed: count === 0 };
+  };
   return (
     <Sheet title={t("results.topPrice")} subtitle={t("results.topPriceHint")} onClose={onClose}>
-      <View
-        role="radiogroup"
-        aria-label={t("results.topPrice")}
-        className="flex-row flex-wrap justify-center gap-x-2"
-      >
-        {TOP_PRICES_CENTS.map((cents) => {
-          const label = cents === null ? t("results.anyPrice") : formatPesos(cents);
-          const count = index && search(index, { ...query, maxPriceCents: cents }).listings.length;
-          return (
-            <Chip
-              key={cents}
-              role="radio"
-              label={label}
-              note={count?.toString()}
-              spokenLabel={
-                count === undefined ? label : `${label}, ${t("catalogue.rooms", { count })}`
-              }
-              dimmed={count === 0}
-              chosen={cents === query.maxPriceCents}
-              onPress={() => onPick(cents)}
-            />
-          );
-        })}
-      </View>
+      <ChipChoice
+        centred
+        label={t("results.topPrice")}
+        values={TOP_PRICES_CENTS}
+        chosen={query.maxPriceCents}
+        lookOf={lookOf}
+        onPick={onPick}
+      />
     </Sheet>
   );
 }

@@ -1,6 +1,5 @@
 import { LAYOUTS } from "@lhf/domain/member";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { SignOutButton } from "@/components/account/SignOutButton";
 import { DistanceSlider } from "@/components/catalogue/DistanceSlider";
 import { LAYOUT_ICONS } from "@/components/results/LayoutSwitch";
@@ -8,7 +7,7 @@ import { Screen } from "@/components/shell/Screen";
 import { ScrollColumn } from "@/components/shell/ScrollColumn";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
-import { Chip } from "@/components/ui/Chip";
+import { ChipChoice } from "@/components/ui/ChipChoice";
 import { SectionCard } from "@/components/ui/SectionCard";
 import { openSignIn } from "@/lib/member/signInProgress";
 import { LANGUAGES, useDeviceStore } from "@/store/deviceStore";
@@ -30,39 +29,27 @@ export function SettingsScreen() {
           <DistanceSlider />
         </SectionCard>
         <SectionCard title={t("settings.layout")}>
-          <View
-            role="radiogroup"
-            aria-label={t("settings.layout")}
-            className="flex-row flex-wrap gap-x-2"
-          >
-            {LAYOUTS.map((layout) => (
-              <Chip
-                key={layout}
-                role="radio"
-                icon={LAYOUT_ICONS[layout]}
-                label={t(`results.layouts.${layout}`)}
-                chosen={layout === chosenLayout}
-                onPress={() => usePreferencesStore.setState({ layout })}
-              />
-            ))}
-          </View>
+          <ChipChoice
+            label={t("settings.layout")}
+            values={LAYOUTS}
+            chosen={chosenLayout}
+            lookOf={(layout) => ({
+              icon: LAYOUT_ICONS[layout],
+              label: t(`results.layouts.${layout}`),
+            })}
+            onPick={(layout) => usePreferencesStore.setState({ layout })}
+          />
         </SectionCard>
         <SectionCard title={t("settings.language")}>
-          <View
-            role="radiogroup"
-            aria-label={t("settings.language")}
-            className="flex-row flex-wrap gap-x-2"
-          >
-            {[...LANGUAGES, null].map((language) => (
-              <Chip
-                key={language}
-                role="radio"
-                label={language ? LANGUAGE_NAMES[language] : t("settings.deviceLanguage")}
-                chosen={language === chosenLanguage}
-                onPress={() => useDeviceStore.setState({ language })}
-              />
-            ))}
-          </View>
+          <ChipChoice
+            label={t("settings.language")}
+            values={[...LANGUAGES, null]}
+            chosen={chosenLanguage}
+            lookOf={(language) => ({
+              label: language ? LANGUAGE_NAMES[language] : t("settings.deviceLanguage"),
+            })}
+            onPick={(language) => useDeviceStore.setState({ language })}
+          />
         </SectionCard>
         <AppText tone="muted" className="text-center">
           {t(isMember ? "settings.synced" : "settings.local")}
