@@ -61,7 +61,7 @@ export function PhotoPage({ title, strips, photo, renderAction, footer, children
           </View>
         </View>
         <ScrollView
-          scrollEventThrottle={50}
+          scrollEventThrottle={1}
           contentContainerClassName="w-full max-w-column self-center"
           onScroll={({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
             // A browser's last report may come once the screen is covered, and has no size.

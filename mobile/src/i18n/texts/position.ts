@@ -25,7 +25,7 @@ export const position = defineTexts({
     fix: "Fix",
     browse: "Browse by rating instead",
     outside: "You are outside Mexico City",
-    outsideHint: "There is no venue within {{km}} km of you.",
+    outsideHint: "There is no venue within {{km}}\u00a0km of you.",
     browseCity: "Browse the whole city",
   },
   es: {
@@ -52,7 +52,7 @@ export const position = defineTexts({
     fix: "Resolver",
     browse: "Mejor ver por calificación",
     outside: "Estás fuera de la Ciudad de México",
-    outsideHint: "No hay ningún lugar a menos de {{km}} km de ti.",
+    outsideHint: "No hay ningún lugar a menos de {{km}}\u00a0km de ti.",
     browseCity: "Ver toda la ciudad",
   },
 });
