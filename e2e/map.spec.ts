@@ -17,7 +17,7 @@ async function openResults(page, search = "order=price") {
   await page.goto(`/results?${search}`);
   await button(page, "Yes").click();
   await button(page, "Continue").click();
-  await expect(page.getByTestId("room-card").first()).toHaveAccessibleName(/ km/);
+  await expect(page.getByTestId("room-card").first()).toHaveAccessibleName(/\skm/);
 }
 
 async function openMap(page, search?) {

@@ -13,5 +13,5 @@ test("Nearest now starts by itself once the site's settings allow location", asy
   await expect(page.getByRole("heading", { name: "Location is not allowed" })).toBeVisible();
   await expectAccessible(page);
   await context.grantPermissions(["geolocation"]);
-  await expect.poll(async () => (await cardSentences(page))[0]).toContain("1.2 km");
+  await expect.poll(async () => (await cardSentences(page))[0]).toContain("1.2\u00a0km");
 });

@@ -25,7 +25,7 @@ test("Acceptance check 4: Distance limit", async ({ page }) => {
   await page.getByRole("radio", { name: "5 km", exact: true }).click();
   await button(page, "Done").click();
   const distances = async () =>
-    (await cardSentences(page)).map((card) => parseFloat(/[\d.]+ km/.exec(card)[0]));
+    (await cardSentences(page)).map((card) => parseFloat(/[\d.]+\skm/.exec(card)[0]));
   await expect.poll(distances).toEqual([1.2, 1.2, 4, 4, 4, 0.4]);
 });
 

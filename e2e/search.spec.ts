@@ -29,7 +29,7 @@ test("Acceptance check 5: Location denied", async ({ page }) => {
     .poll(() => cardNames(page))
     .toEqual(["Villa Alberca", "Villa Jacuzzi", "Cabaña del Bosque"]);
   await expect(button(page, "Sort by: Rating")).toBeVisible();
-  await expect(page.getByText(/\d km/)).toHaveCount(0);
+  await expect(page.getByText(/\d\skm/)).toHaveCount(0);
 });
 
 test.describe("with a position", () => {
@@ -50,8 +50,8 @@ test.describe("with a position", () => {
     await expect
       .poll(() => cardSentences(page))
       .toEqual([
-        "Villa Jacuzzi, Motel Jardín, South, $850 MXN for 4 hours, rated 4.7 from 3 ratings, 4.0 km, Open 24 h",
-        "Villa Alberca, Motel Jardín, South, $2,400 MXN for 4 hours, rated 5.0 from 1 rating, 4.0 km, Open 24 h",
+        "Villa Jacuzzi, Motel Jardín, South, $850 MXN for 4 hours, rated 4.7 from 3 ratings, 4.0\u00a0km, Open 24 h",
+        "Villa Alberca, Motel Jardín, South, $2,400 MXN for 4 hours, rated 5.0 from 1 rating, 4.0\u00a0km, Open 24 h",
       ]);
     await expect(page.getByText("Offline – showing saved results").last()).toBeVisible();
     expect(searches).toEqual([]);

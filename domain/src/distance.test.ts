@@ -3,11 +3,11 @@ import { formatDistance, haversineKm } from "./distance";
 
 test("a distance is rounded before its format is chosen", () => {
   expect([0.03, 5, 9.94, 9.96, 12.5].map(formatDistance)).toEqual([
-    "<0.1 km",
-    "5.0 km",
-    "9.9 km",
-    "10 km",
-    "13 km",
+    "<0.1\u00a0km",
+    "5.0\u00a0km",
+    "9.9\u00a0km",
+    "10\u00a0km",
+    "13\u00a0km",
   ]);
 });
 

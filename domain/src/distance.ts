@@ -16,6 +16,6 @@ export function haversineKm(from: Point, to: Point): number {
 
 export function formatDistance(km: number): string {
   const tenths = Math.round(km * 10);
-  if (tenths === 0) return "<0.1 km";
-  return tenths < 100 ? `${(tenths / 10).toFixed(1)} km` : `${Math.round(km)} km`;
+  if (tenths === 0) return "<0.1\u00a0km";
+  return tenths < 100 ? `${(tenths / 10).toFixed(1)}\u00a0km` : `${Math.round(km)}\u00a0km`;
 }

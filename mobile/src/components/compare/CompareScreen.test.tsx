@@ -14,7 +14,7 @@ test("rooms stand side by side, and one that is gone keeps its column", async ()
   expect(line("Price, MXN")).toEqual(["$780", "$590", "–"]);
   expect(line("Stay")).toEqual(["4 h, 12\u00a0h: $1,170", "4 h, 12\u00a0h: $885", "–"]);
   expect(line("Opening hours")).toEqual(["24 hours, Open now", "18:00–04:00, Closed now", "–"]);
-  expect(line("Distance")).toEqual(["1.2 km, South", "0.5 km, South", "–"]);
+  expect(line("Distance")).toEqual(["1.2\u00a0km, South", "0.5\u00a0km, South", "–"]);
   expect(line("Rating")).toEqual(["4.7, 128 ratings", "New", "–"]);
   expect(screen.getByText("This room isn't listed")).toBeOnTheScreen();
   expect(screen.getByText("You can compare up to 3 rooms")).toBeOnTheScreen();

@@ -40,8 +40,8 @@ test("chips count what Results shows, and a search makes no request", async () =
   expect(chip("Centre, 1 more room")).toBeOnTheScreen();
   await tap(button("Search · 2 rooms"));
   expect(cards()).toEqual([
-    "Suite Ámbar, Hotel Copal, South, $590 MXN for 4 hours, New, 0.5 km, Opens 18:00",
-    "Suite Espejo, Hotel Luna Roja, South, $780 MXN for 4 hours, rated 4.7 from 128 ratings, 1.2 km, Open 24 h",
+    "Suite Ámbar, Hotel Copal, South, $590 MXN for 4 hours, New, 0.5\u00a0km, Opens 18:00",
+    "Suite Espejo, Hotel Luna Roja, South, $780 MXN for 4 hours, rated 4.7 from 128 ratings, 1.2\u00a0km, Open 24 h",
   ]);
   expect(fakeApi.calls).toHaveLength(callsBefore);
 });
@@ -50,5 +50,5 @@ test("with location denied there is no distance, and the order is by rating", as
   fixedPlace.permission = "denied";
   await openApp("/results?desires=jacuzzi");
   expect(roomNames()).toEqual(["Suite Jade", "Suite Espejo", "Suite Ámbar"]);
-  expect(screen.queryByText(/ km/)).toBeNull();
+  expect(screen.queryByText(/\skm/)).toBeNull();
 });

@@ -5,7 +5,7 @@ import { cards, openApp, pass, tap } from "../../../test/openApp";
 
 const button = (name) => screen.getByRole("button", { name });
 const expectTitle = (name) => expect(screen.getByRole("heading", { name })).toBeOnTheScreen();
-const expectDistances = () => expect(cards()[0]).toContain("1.2 km");
+const expectDistances = () => expect(cards()[0]).toContain("1.2\u00a0km");
 
 async function returnToApp() {
   const listeners = jest.mocked(AppState.addEventListener).mock.calls;
