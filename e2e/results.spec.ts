@@ -1,5 +1,5 @@
 import { button, firstVisit } from "./support/member";
-import { AT_THE_ZOCALO, cardSentences } from "./support/results";
+import { AT_THE_ZOCALO, cardSentences, waitForDistances } from "./support/results";
 import { expect, test } from "./support/test";
 
 test.use({ ...AT_THE_ZOCALO, scenario: { catalogue: "demo" } });
@@ -9,7 +9,7 @@ for (const layout of ["List", "Grid"]) {
     page,
   }) => {
     await firstVisit(page, "/results?desires=jacuzzi");
-    await button(page, "Sort by: Distance").waitFor();
+    await waitForDistances(page);
     await page.getByRole("radio", { name: layout }).click();
     await page.getByTestId("room-card").first().waitFor();
     const linkInView = () =>
@@ -89,7 +89,7 @@ test("the Tab key meets every card in the order shown, though cards are recycled
 test("list and grid hold the same rooms", async ({ page }) => {
   await firstVisit(page, "/results?desires=jacuzzi,party,centre");
   const heading = page.getByRole("heading", { name: /^\d+ rooms/ });
-  await button(page, "Sort by: Distance").waitFor();
+  await waitForDistances(page);
   await page.setViewportSize({ width: 390, height: 6000 });
   const count = parseInt(await heading.textContent());
   await expect(page.getByTestId("room-card")).toHaveCount(count);
@@ -114,7 +114,7 @@ test("a change made just before opening a room stays out of the room's link", as
 
 test("a late position does not move the rooms under the finger", async ({ page, context }) => {
   await firstVisit(page, "/results?desires=jacuzzi");
-  await button(page, "Sort by: Distance").waitFor();
+  await waitForDistances(page);
   await page.getByTestId("room-card").first().focus();
   const [nearest] = await cardSentences(page);
 

@@ -1,5 +1,5 @@
 import type { Page } from "@playwright/test";
-import { FIXTURE_POSITION } from "./test";
+import { expect, FIXTURE_POSITION } from "./test";
 
 /** For `test.use`: location is allowed, and the user is at the fixtures' origin. */
 export const AT_THE_ZOCALO = {
@@ -22,3 +22,7 @@ export const cardSentences = (page: Page) =>
 
 export const cardNames = async (page: Page) =>
   (await cardSentences(page)).map((sentence) => sentence.split(",")[0]);
+
+/** The cards take up a position one paint after the header does. */
+export const waitForDistances = (page: Page) =>
+  expect(page.getByTestId("room-card").first()).toHaveAccessibleName(/\d\skm/);
