@@ -1,23 +1,19 @@
 import { expectAccessible } from "./support/axe";
-import { expect, FIXTURE_POSITION, test } from "./support/test";
+import { button, firstVisit } from "./support/member";
+import { AT_THE_ZOCALO, waitForDistances } from "./support/results";
+import { expect, test } from "./support/test";
 
-test.use({
-  permissions: ["geolocation"],
-  geolocation: { latitude: FIXTURE_POSITION.lat, longitude: FIXTURE_POSITION.lon },
-});
+test.use(AT_THE_ZOCALO);
 
 const CLUSTER = /venues, zoom in$/;
 const SHARED_SPOT = "2 rooms in 2 venues on one spot";
 
-const button = (page, name) => page.getByRole("button", { name, exact: true });
 const layout = (page, name) => page.getByRole("radio", { name });
 const preview = (page) => page.getByTestId("pin-preview");
 
 async function openResults(page, search = "order=price") {
-  await page.goto(`/results?${search}`);
-  await button(page, "Yes").click();
-  await button(page, "Continue").click();
-  await expect(page.getByTestId("room-card").first()).toHaveAccessibleName(/\skm/);
+  await firstVisit(page, `/results?${search}`);
+  await waitForDistances(page);
 }
 
 async function openMap(page, search?) {
