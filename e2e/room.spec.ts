@@ -25,7 +25,7 @@ test("Acceptance check 4: Distance limit", async ({ page }) => {
   await page.getByRole("radio", { name: "5 km", exact: true }).click();
   await button(page, "Done").click();
   const distances = async () =>
-    (await cardSentences(page)).map((card) => parseFloat(/[\d.]+\skm/.exec(card)[0]));
+    (await cardSentences(page)).map((card) => parseFloat(/[\d.]+\u00a0km/.exec(card)[0]));
   await expect.poll(distances).toEqual([1.2, 1.2, 4, 4, 4, 0.4]);
 });
 
@@ -150,4 +150,28 @@ test("a hidden tab shows nothing, under a neutral title", async ({ page }) => {
   await expect(page.locator("body")).toHaveCSS("opacity", "0");
   await setHidden(false);
   await expect(page.locator("body")).toHaveCSS("opacity", "1");
+});
+
+test("the bar turns solid though a tap covers the screen straight after a scroll", async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 390, height: 600 });
+  await firstVisit(page, "/room/luna-jacuzzi");
+  const title = await page.getByRole("heading", { level: 1 }).textContent();
+  await expect(text(page, title)).toHaveCount(1);
+  await button(page, "Add to agenda").evaluate(async (add) => {
+    let scroller = add;
+    while (getComputedStyle(scroller).overflowY !== "auto") scroller = scroller.parentElement;
+    for (const top of [5, 400]) {
+      scroller.scrollTop = top;
+      await new Promise((resolve) => scroller.addEventListener("scroll", resolve, { once: true }));
+      // The event's other listeners come first.
+      await new Promise((resolve) => setTimeout(resolve));
+    }
+    add.click();
+  });
+  await page.getByLabel("E-mail", { exact: true }).waitFor();
+  await page.waitForTimeout(300);
+  await page.goBack();
+  await expect(text(page, title)).toHaveCount(2);
 });

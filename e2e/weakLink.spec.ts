@@ -27,7 +27,9 @@ test.use({ ...AT_THE_ZOCALO, serviceWorkers: "allow" });
 /** Searches once with signal, and gives what the cards say. */
 async function visitOnce(page: Page, link) {
   await firstVisit(page, SEARCH);
-  await expect(page.getByTestId("room-card").first()).toHaveAccessibleName(/\$.*\skm|\skm.*\$/);
+  await expect(page.getByTestId("room-card").first()).toHaveAccessibleName(
+    /\$.*\u00a0km|\u00a0km.*\$/,
+  );
   const workerState = async () => (await navigator.serviceWorker.getRegistration())?.active?.state;
   await expect.poll(() => page.evaluate(workerState)).toBe("activated");
   await link.quiet();

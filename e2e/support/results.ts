@@ -25,4 +25,4 @@ export const cardNames = async (page: Page) =>
 
 /** The cards take up a position one paint after the header does. */
 export const waitForDistances = (page: Page) =>
-  expect(page.getByTestId("room-card").first()).toHaveAccessibleName(/\d\skm/);
+  expect(page.getByTestId("room-card").first()).toHaveAccessibleName(/\d\u00a0km/);

@@ -26,8 +26,8 @@ test("the first release's settings, position and day open with no signal and no 
   });
   expect(usePreferencesStore.getState()).toMatchObject({ distanceKm: 5, layout: "grid" });
   expect(cards()).toEqual([
-    expect.stringMatching(/^Suite Ámbar.*(?=.*0\.5\skm)(?=.*\$590)/),
-    expect.stringMatching(/^Suite Espejo.*(?=.*1\.2\skm)(?=.*\$780)/),
+    expect.stringMatching(/^Suite Ámbar.*(?=.*0\.5\u00a0km)(?=.*\$590)/),
+    expect.stringMatching(/^Suite Espejo.*(?=.*1\.2\u00a0km)(?=.*\$780)/),
   ]);
   expect(fakeApi.calls.find(({ path }) => path === "/rooms").headers["If-None-Match"]).toBe(
     '"day-2027-01-06"',

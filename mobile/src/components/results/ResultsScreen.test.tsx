@@ -59,7 +59,7 @@ test("a new position does not reorder rooms that the user has touched", async ()
   expect(roomNames()[0]).toBe("Suite Ámbar");
   await tap(button("Update results"));
   expect(screen.queryByRole("button", { name: "Update results" })).toBeNull();
-  expect(cards()).toContainEqual(expect.stringMatching(/^Suite Jade.*0\.6\skm/));
+  expect(cards()).toContainEqual(expect.stringMatching(/^Suite Jade.*0\.6\u00a0km/));
 });
 
 test("a later day's cards give that day's hours, and today's say what is open now", async () => {
